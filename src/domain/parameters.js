@@ -90,7 +90,7 @@ export function getSetting(key) {
   return SETTINGS_BY_KEY.get(key);
 }
 
-function scaleToInteger(key, value) {
+export function scaleToInteger(key, value) {
   return Math.round(value * 10 ** getSetting(key).precision);
 }
 

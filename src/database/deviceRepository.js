@@ -1,0 +1,28 @@
+import { createTableMapper } from './tableMapper';
+
+const mapper = createTableMapper({
+  tableName: 'devices',
+  columns: [
+    'id',
+    'name',
+    'maker',
+    'model',
+    'firmwareVersion',
+    'serialNumber',
+    'lastSeenAt',
+    'lastConnectedAt',
+    'nickname',
+  ],
+});
+
+export function createDeviceRepository(database) {
+  return {
+    listAll() {
+      return database.execute('SELECT * FROM devices');
+    },
+
+    async save(device) {
+      await database.executeBatch([mapper.createUpsert(device)]);
+    },
+  };
+}
