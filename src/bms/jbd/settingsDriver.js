@@ -1,0 +1,158 @@
+import { CodedError, ErrorCode } from '../../domain/errors';
+import { createDeviceSettings } from '../deviceSettings';
+import { createUnwritableKeyError } from '../linkErrors';
+import { detectParameterAccess } from './parameterAccess';
+import { sendChecked } from './replies';
+import {
+  ORDER_RULES,
+  decodeBoardConfig,
+  decodeFields,
+  encodeField,
+  listBoardAddresses,
+  listFields,
+  sharesWord,
+} from './settingsCodec';
+
+function listAddresses(fields) {
+  return fields.map(({ address }) => address);
+}
+
+/**
+ * The ×10 flag of the settings has a single source. Status reports the capacity
+ * too, so a factor of 10 between the two shows that the unit is not known.
+ */
+function hasUnitConflict(config, basicInfo) {
+  const capacitiesAh = [config.capacityAh, basicInfo.capacityAh];
+  return (
+    Math.round(Math.max(...capacitiesAh) / Math.min(...capacitiesAh)) === 10
+  );
+}
+
+/** The settings methods of the JBD driver, for both generations. */
+export function createSettingsDriver(channel, factoryMode, getBasicInfo) {
+  let access = null;
+  // `{fields, ranges}` from the last `readParams`.
+  let layout = null;
+  // The words read or written in the open write; null outside one.
+  let openWriteWords = null;
+
+  async function runWithReadAccess(read) {
+    access ??= await detectParameterAccess(channel);
+    if (access.usesBlocks || openWriteWords) {
+      return read();
+    }
+    await factoryMode.enter();
+    try {
+      return await read();
+    } finally {
+      await factoryMode.exit();
+    }
+  }
+
+  async function readFields(fields) {
+    const words = await access.readWords(listAddresses(fields));
+    words.forEach((word, address) => openWriteWords?.set(address, word));
+    return decodeFields(fields, words);
+  }
+
+  async function readBoardConfig() {
+    const words = await access.readWords(listBoardAddresses(access.usesBlocks));
+    const config = decodeBoardConfig(words, access.usesBlocks);
+    return hasUnitConflict(config, getBasicInfo())
+      ? { ...config, unitStep: null, capacityAh: null }
+      : config;
+  }
+
+  async function readSettings() {
+    const config = await readBoardConfig();
+    const { usesBlocks, chipType } = access;
+    const fields = listFields({ ...config, usesBlocks, chipType });
+    const { values, ranges } = await readFields(fields);
+    const barcode = await access.readBarcode();
+    layout = { fields: fields.filter(({ key }) => key in values), ranges };
+
+    const basicInfo = getBasicInfo();
+    return createDeviceSettings({
+      cellCount: config.cellCount ?? basicInfo.cellCount,
+      capacityAh: config.capacityAh ?? (basicInfo.capacityAh || null),
+      values,
+      ranges,
+      orderRules: ORDER_RULES,
+      isWritable: true,
+      isBalancingEnabled: config.isBalancingEnabled,
+      requiresCommit: true,
+      commitEffects: ['clearsCounters', 'shiftsSoc'],
+      serialNumber: barcode ?? config.serialNumber,
+    });
+  }
+
+  function readParams() {
+    return runWithReadAccess(readSettings);
+  }
+
+  async function readValues(keys) {
+    if (!layout) {
+      return (await readParams()).values;
+    }
+    const fields = layout.fields.filter(({ key }) => keys.includes(key));
+    return (await runWithReadAccess(() => readFields(fields))).values;
+  }
+
+  async function beginWrite() {
+    if (!layout) {
+      await readParams();
+    }
+    await factoryMode.enter();
+    openWriteWords = new Map();
+  }
+
+  /** The word whose other bits a write of `field` must preserve. */
+  async function readBaseWord(field) {
+    if (!sharesWord(field)) {
+      return 0;
+    }
+    if (!openWriteWords.has(field.address)) {
+      await readFields([field]);
+    }
+    if (!openWriteWords.has(field.address)) {
+      throw new CodedError(
+        ErrorCode.REQUEST_REJECTED,
+        `The board refused to read the register of ${field.key}`,
+      );
+    }
+    return openWriteWords.get(field.address);
+  }
+
+  async function writeParam(key, value) {
+    const field = layout.fields.find(entry => entry.key === key);
+    // Early firmware acknowledges a write to a register that it lacks.
+    if (!field || !layout.ranges[key]) {
+      throw createUnwritableKeyError(key);
+    }
+    const word = encodeField(field, value, await readBaseWord(field));
+    // After a failed write, the content of the register is unknown.
+    openWriteWords.delete(field.address);
+    await sendChecked(channel, access.createWriteRequest(field.address, word));
+    openWriteWords.set(field.address, word);
+  }
+
+  async function commitWrite() {
+    await factoryMode.exitAndSave();
+    openWriteWords = null;
+  }
+
+  async function abortWrite() {
+    openWriteWords = null;
+    await factoryMode.exit();
+  }
+
+  return {
+    isWritable: () => true,
+    readParams,
+    readValues,
+    beginWrite,
+    writeParam,
+    commitWrite,
+    abortWrite,
+  };
+}
