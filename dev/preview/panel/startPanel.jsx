@@ -1,0 +1,7 @@
+import { createRoot } from 'react-dom/client';
+import './panel.css';
+import { PreviewPage } from './PreviewPage';
+
+export function startPanel(rootElement) {
+  createRoot(rootElement).render(<PreviewPage />);
+}
