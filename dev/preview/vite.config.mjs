@@ -14,5 +14,7 @@ export default defineConfig(({ command }) => ({
     emptyOutDir: true,
     // The app is one bundle, as on the phone.
     chunkSizeWarningLimit: 4000,
+    // The libraries' 'use client' directives matter only to server rendering.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
 }));
