@@ -10,9 +10,8 @@ export function openChannel(peripheral, gattLayout, scheduler) {
   let remainder = [];
   let onFrame = null;
 
-  const { receiveFrame, ...queue } = createRequestQueue(scheduler, bytes =>
-    characteristics.write(bytes),
-  );
+  const writeBytes = bytes => characteristics.write(bytes);
+  const { receiveFrame, ...queue } = createRequestQueue(scheduler, writeBytes);
 
   function receiveChunk(chunk) {
     const result = extractFrames(frameFormats, remainder, chunk);
@@ -31,6 +30,8 @@ export function openChannel(peripheral, gattLayout, scheduler) {
 
   return {
     ...queue,
+    /** Bypasses the queue; only for the last frame before a disconnect. */
+    writeBytes,
     waitForValue: scheduler.waitForValue,
     /** Makers share layouts, so detection changes formats on one subscription. */
     setFrameFormats(formats) {

@@ -5,6 +5,16 @@ import { createScheduler } from './scheduler';
 import { createSession } from './session';
 
 const CONNECTION_TIMEOUT_MS = 10000;
+const LAST_WRITE_TIMEOUT_MS = 500;
+
+async function waitForLastWrite(writePromise) {
+  let timeoutId;
+  await new Promise(resolve => {
+    timeoutId = setTimeout(resolve, LAST_WRITE_TIMEOUT_MS);
+    writePromise.then(resolve, resolve);
+  });
+  clearTimeout(timeoutId);
+}
 
 /**
  * One connection to one device, never reused. Only `deviceRecord` outlives it,
@@ -32,15 +42,21 @@ export function createConnection(ble, deviceRecord, callbacks) {
     }
   }
 
-  function close() {
-    if (!closePromise) {
-      releaseResources(
-        session ? ErrorCode.CONNECTION_LOST : ErrorCode.CONNECTION_CANCELLED,
-        'The app closed the connection',
-      );
-      // A failure to disconnect must not hide an earlier error or block a retry.
-      closePromise = Promise.allSettled([ble.disconnect(deviceRecord.id)]);
+  async function closeLink() {
+    const lastWritePromise = session?.prepareDisconnect();
+    releaseResources(
+      session ? ErrorCode.CONNECTION_LOST : ErrorCode.CONNECTION_CANCELLED,
+      'The app closed the connection',
+    );
+    if (lastWritePromise) {
+      await waitForLastWrite(lastWritePromise);
     }
+    // A failure to disconnect must not hide an earlier error or block a retry.
+    await Promise.allSettled([ble.disconnect(deviceRecord.id)]);
+  }
+
+  function close() {
+    closePromise ??= closeLink();
     return closePromise;
   }
 

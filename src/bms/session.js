@@ -12,11 +12,15 @@ export function createSession(driver, scheduler) {
   const writeMutex = new Mutex();
   let releaseOpenWrite = null;
 
+  async function runWhileConnected(operation) {
+    scheduler.assertOpen();
+    const result = await operation();
+    scheduler.assertOpen();
+    return result;
+  }
+
   function runOperation(operation) {
-    return operationMutex.runExclusive(() => {
-      scheduler.assertOpen();
-      return operation();
-    });
+    return operationMutex.runExclusive(() => runWhileConnected(operation));
   }
 
   function runInOpenWrite(operation) {
@@ -96,7 +100,7 @@ export function createSession(driver, scheduler) {
   }
 
   return {
-    readStatus: driver.readStatus,
+    readStatus: () => runWhileConnected(driver.readStatus),
     readIdentity: driver.readIdentity,
     readCounters: () => driver.readCounters?.() ?? null,
     readParams,
@@ -105,5 +109,6 @@ export function createSession(driver, scheduler) {
     writeParam,
     commitWrite,
     abortWrite,
+    prepareDisconnect: () => driver.prepareDisconnect?.(),
   };
 }

@@ -57,9 +57,14 @@ function createDriver(channel, probeStatus) {
   }
 
   async function readIdentity() {
-    const versions = decodeVersions(await readBlock(channel, Block.VERSIONS));
-    const data = await readOptionalBlock(channel, Block.SERIAL_NUMBER);
-    return { ...versions, serialNumber: data && decodeSerialNumber(data) };
+    const versionData = await readOptionalBlock(channel, Block.VERSIONS);
+    const serialData = await readOptionalBlock(channel, Block.SERIAL_NUMBER);
+    return {
+      model: null,
+      firmwareVersion: null,
+      ...(versionData && decodeVersions(versionData)),
+      serialNumber: serialData && decodeSerialNumber(serialData),
+    };
   }
 
   async function readParams() {

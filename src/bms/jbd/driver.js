@@ -89,6 +89,7 @@ function createDriver(channel, factoryMode, probeReply) {
     readStatus,
     readIdentity,
     readCounters,
+    prepareDisconnect: factoryMode.exitBeforeDisconnect,
     ...createSettingsDriver(channel, factoryMode, () => latestBasicInfo),
   };
 }

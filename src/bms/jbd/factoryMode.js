@@ -26,15 +26,6 @@ export function createFactoryMode(
   let recoveryPromise = null;
   let isExitDue = deviceRecord.hasUnfinishedWrite;
 
-  async function sendEnter() {
-    const wasUnfinished = deviceRecord.hasUnfinishedWrite;
-    deviceRecord.hasUnfinishedWrite = true;
-    const reply = await channel.send(ENTER_REQUEST);
-    deviceRecord.hasUnfinishedWrite =
-      wasUnfinished || reply.status === Status.OK;
-    return reply;
-  }
-
   async function unlockBoard() {
     const submitPassword = password => submitBoardPassword(channel, password);
     if (!acceptedPassword || !(await submitPassword(acceptedPassword))) {
@@ -61,11 +52,12 @@ export function createFactoryMode(
   async function enter() {
     isExitDue = false;
     await recoveryPromise;
+    deviceRecord.hasUnfinishedWrite = true;
     try {
-      let reply = await sendEnter();
+      let reply = await channel.send(ENTER_REQUEST);
       if (isLocked(reply)) {
         await unlockBoard();
-        reply = await sendEnter();
+        reply = await channel.send(ENTER_REQUEST);
       }
       if (isLocked(reply)) {
         throw new CodedError(
@@ -75,7 +67,7 @@ export function createFactoryMode(
       }
       assertAccepted(ENTER_REQUEST, reply);
     } catch (error) {
-      // The board may have entered although its reply was lost.
+      // The board may have entered: a reply can be lost, and a refusal be stale.
       await exit();
       throw error;
     }
@@ -95,5 +87,12 @@ export function createFactoryMode(
     }
   }
 
-  return { enter, exit, exitAndSave, recover };
+  /** No reply is awaited, so the next connection sends the exit again. */
+  function exitBeforeDisconnect() {
+    return deviceRecord.hasUnfinishedWrite
+      ? channel.writeBytes(EXIT_REQUEST.bytes)
+      : null;
+  }
+
+  return { enter, exit, exitAndSave, recover, exitBeforeDisconnect };
 }

@@ -48,10 +48,7 @@ function createRegisterAccess(channel) {
 function createBlockAccess(channel) {
   async function readBlock(firstIndex, wordCount) {
     const request = createBlockReadRequest(firstIndex, wordCount);
-    // A refusal names no index and may answer an earlier read, so it is confirmed.
-    const data =
-      (await readIfPresent(channel, request)) ??
-      (await readIfPresent(channel, request));
+    const data = await readIfPresent(channel, request);
     return data && decodeBlock(data);
   }
 

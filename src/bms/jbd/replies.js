@@ -20,14 +20,20 @@ export async function sendChecked(channel, request) {
   return reply.data;
 }
 
-/** Resolves the data of the reply, or null if the board lacks the address. */
+/**
+ * Resolves the data of the reply, or null if the board lacks the address. That
+ * takes two refusals: 0x82 also means a checksum error, and an 0xFA refusal
+ * names no index, so it may answer an earlier read.
+ */
 export async function readIfPresent(channel, request) {
-  const reply = await channel.send(request);
-  if (ABSENT_STATUSES.includes(reply.status)) {
-    return null;
+  for (let refusalCount = 0; refusalCount < 2; refusalCount++) {
+    const reply = await channel.send(request);
+    if (!ABSENT_STATUSES.includes(reply.status)) {
+      assertAccepted(request, reply);
+      return reply.data;
+    }
   }
-  assertAccepted(request, reply);
-  return reply.data;
+  return null;
 }
 
 /** Resolves the data of the reply, or null if the board refuses or ignores it. */

@@ -13,6 +13,13 @@ import {
   sharesWord,
 } from './settingsCodec';
 
+function createReadRefusedError(subject) {
+  return new CodedError(
+    ErrorCode.REQUEST_REJECTED,
+    `The board refused to read ${subject}`,
+  );
+}
+
 function listAddresses(fields) {
   return fields.map(({ address }) => address);
 }
@@ -37,7 +44,10 @@ export function createSettingsDriver(channel, factoryMode, getBasicInfo) {
   let openWriteWords = null;
 
   async function runWithReadAccess(read) {
-    access ??= await detectParameterAccess(channel);
+    // Silence selects a generation, so detection repeats until a read succeeds.
+    if (!layout) {
+      access = await detectParameterAccess(channel);
+    }
     if (access.usesBlocks || openWriteWords) {
       return read();
     }
@@ -55,6 +65,16 @@ export function createSettingsDriver(channel, factoryMode, getBasicInfo) {
     return decodeFields(fields, words);
   }
 
+  /** For fields that `readParams` found, a refusal is an error, not an absence. */
+  async function readPresentValues(fields) {
+    const { values } = await readFields(fields);
+    const refusedField = fields.find(({ key }) => !(key in values));
+    if (refusedField) {
+      throw createReadRefusedError(refusedField.key);
+    }
+    return values;
+  }
+
   async function readBoardConfig() {
     const words = await access.readWords(listBoardAddresses(access.usesBlocks));
     const config = decodeBoardConfig(words, access.usesBlocks);
@@ -68,6 +88,9 @@ export function createSettingsDriver(channel, factoryMode, getBasicInfo) {
     const { usesBlocks, chipType } = access;
     const fields = listFields({ ...config, usesBlocks, chipType });
     const { values, ranges } = await readFields(fields);
+    if (Object.keys(values).length === 0) {
+      throw createReadRefusedError('any setting');
+    }
     const barcode = await access.readBarcode();
     layout = { fields: fields.filter(({ key }) => key in values), ranges };
 
@@ -95,7 +118,7 @@ export function createSettingsDriver(channel, factoryMode, getBasicInfo) {
       return (await readParams()).values;
     }
     const fields = layout.fields.filter(({ key }) => keys.includes(key));
-    return (await runWithReadAccess(() => readFields(fields))).values;
+    return runWithReadAccess(() => readPresentValues(fields));
   }
 
   async function beginWrite() {
@@ -112,13 +135,7 @@ export function createSettingsDriver(channel, factoryMode, getBasicInfo) {
       return 0;
     }
     if (!openWriteWords.has(field.address)) {
-      await readFields([field]);
-    }
-    if (!openWriteWords.has(field.address)) {
-      throw new CodedError(
-        ErrorCode.REQUEST_REJECTED,
-        `The board refused to read the register of ${field.key}`,
-      );
+      await readPresentValues([field]);
     }
     return openWriteWords.get(field.address);
   }

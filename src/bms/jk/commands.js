@@ -14,6 +14,19 @@ function isAck(frame) {
   return frame.type === 'ack';
 }
 
+function isRejection(frame) {
+  return isAck(frame) && !frame.isAccepted;
+}
+
+function assertAccepted(requestName, reply) {
+  if (isRejection(reply)) {
+    throw new CodedError(
+      ErrorCode.REQUEST_REJECTED,
+      `${requestName} was rejected`,
+    );
+  }
+}
+
 function createReadRequest(command, frameType) {
   return {
     name: `JK ${frameType} request`,
@@ -56,14 +69,18 @@ export function createCommands(channel) {
   }
 
   async function requestSettings(attemptCount) {
-    const { bytes } = await channel.send({
+    const reply = await channel.send({
       ...SETTINGS_REQUEST,
+      isReply: frame => SETTINGS_REQUEST.isReply(frame) || isRejection(frame),
       attemptCount,
       onTimeout() {
         hasUnansweredRequest = true;
       },
     });
-    return bytes;
+    // A rejection may belong to an earlier command, with this reply still to come.
+    hasUnansweredRequest ||= isRejection(reply);
+    assertAccepted(SETTINGS_REQUEST.name, reply);
+    return reply.bytes;
   }
 
   /**
@@ -91,16 +108,14 @@ export function createCommands(channel) {
 
   async function writeSetting(key, value) {
     const name = `JK write of ${key}`;
-    const { isAccepted } = await channel.send({
+    const reply = await channel.send({
       name,
       kind: 'write',
       bytes: encodeWrite(key, value),
       isReply: isAck,
       pauseAfter: BEFORE_READ_BACK_PAUSE,
     });
-    if (!isAccepted) {
-      throw new CodedError(ErrorCode.REQUEST_REJECTED, `${name} was rejected`);
-    }
+    assertAccepted(name, reply);
   }
 
   return {
