@@ -8,7 +8,7 @@ function createProject(platform, testMatch) {
     testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     transform: {
-      '\\.jsx$': 'babel-jest',
+      '\\.(jsx|mjs)$': 'babel-jest',
       '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: [

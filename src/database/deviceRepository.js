@@ -24,5 +24,14 @@ export function createDeviceRepository(database) {
     async save(device) {
       await database.executeBatch([mapper.createUpsert(device)]);
     },
+
+    /** Sets only the columns that `changes` names. */
+    async update(id, changes) {
+      const assignments = Object.keys(changes).map(column => `${column} = ?`);
+      await database.execute(
+        `UPDATE devices SET ${assignments.join(', ')} WHERE id = ?`,
+        [...Object.values(changes), id],
+      );
+    },
   };
 }

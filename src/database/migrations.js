@@ -60,6 +60,7 @@ export const MIGRATIONS = [
       sentCount INTEGER NOT NULL,
       mayBePartial TEXT NOT NULL,
       error TEXT,
+      errorDetails TEXT,
       changedParams TEXT NOT NULL,
       device TEXT NOT NULL,
       plan TEXT NOT NULL,

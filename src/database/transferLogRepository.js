@@ -12,10 +12,11 @@ const mapper = createTableMapper({
     'utcOffsetMinutes',
     'state',
     'sentCount',
+    'error',
   ],
   jsonColumns: [
     'mayBePartial',
-    'error',
+    'errorDetails',
     'changedParams',
     'device',
     'plan',
@@ -70,7 +71,7 @@ export function createTransferLogRepository(database) {
     },
 
     /** Marks the logs of a terminated app as failed and returns their ids. */
-    async failUnfinished(error) {
+    async failUnfinished(errorCode) {
       const condition = "state IN ('pending', 'sending', 'verifying')";
       const rows = await database.execute(
         `SELECT id FROM transferLogs WHERE ${condition} ORDER BY rowid`,
@@ -80,7 +81,7 @@ export function createTransferLogRepository(database) {
           `UPDATE transferLogs
            SET state = 'failed', mayBePartial = 'true', finishedAt = startedAt, error = ?
            WHERE ${condition}`,
-          [JSON.stringify(error)],
+          [errorCode],
         );
       }
       return rows.map(({ id }) => id);

@@ -126,3 +126,10 @@ export function getAlarm(key) {
     }
   );
 }
+
+/** The faults and warnings in `alarms` that `previousAlarms` lacks. */
+export function listStartedAlarms(previousAlarms, alarms) {
+  return alarms.filter(
+    key => !previousAlarms.includes(key) && getAlarm(key).severity !== 'notice',
+  );
+}

@@ -15,7 +15,7 @@ export function formatNumber(
     .replace('-', MINUS_SIGN);
 }
 
-function convertTemperature(temperatureC, tempUnit) {
+export function convertTemperature(temperatureC, tempUnit) {
   return tempUnit === 'F' ? (temperatureC * 9) / 5 + 32 : temperatureC;
 }
 

@@ -22,6 +22,7 @@ function hasDataMarker({ manufacturerData }) {
 
 export const DALY_FAMILY = {
   maker: 'Daly',
+  supportedBoards: [{ name: 'Daly H, K, M and S series', isWritable: false }],
   gattLayouts: GATT_LAYOUTS.map(createGattLayout),
   frameFormats: FRAME_FORMATS,
   hasSignature: advertisement =>

@@ -12,6 +12,7 @@ const FACTORY_NAME = /^(JBD|xiaoxiang|(SP|DP|AP|DH)\d\dS)/i;
 
 export const JBD_FAMILY = {
   maker: 'JBD',
+  supportedBoards: [{ name: 'JBD (Xiaoxiang)', isWritable: true }],
   gattLayouts: GATT_LAYOUTS.map(createGattLayout),
   frameFormats: FRAME_FORMATS,
   hasSignature: advertisement =>

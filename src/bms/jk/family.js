@@ -10,6 +10,10 @@ const FACTORY_NAME = /^JK[-_]/;
 
 export const JK_FAMILY = {
   maker: 'JK',
+  supportedBoards: [
+    { name: 'JK, firmware 11 and later', isWritable: true },
+    { name: 'JK, older firmware', isWritable: false },
+  ],
   gattLayouts: [createGattLayout(GATT)],
   frameFormats: FRAME_FORMATS,
   hasSignature: advertisement =>

@@ -27,11 +27,22 @@ export const NUMBER_FIELDS = [
   ...PARAMETERS,
 ].map(field => ({
   ...field,
+  path: field.group === 'pack' ? field.key : `params.${field.key}`,
   minDecimals: Math.min(field.minDecimals ?? 0, 2),
 }));
 
 export function getNumberField(key) {
   return NUMBER_FIELDS.find(field => field.key === key);
+}
+
+/** The id of the group that shows `key`. Name and notes belong to the pack. */
+export function getFieldGroup(key) {
+  return getNumberField(key)?.group ?? 'pack';
+}
+
+/** Reads `field` from a profile, or from any object of the same shape. */
+export function getFieldValue(profile, { key, group }) {
+  return group === 'pack' ? profile[key] : profile.params?.[key];
 }
 
 export function isValidCellCount(cellCount) {

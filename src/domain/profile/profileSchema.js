@@ -7,8 +7,10 @@ import {
   formatAllowedRange,
   formatFieldValue,
   getAllowedRange,
+  getFieldValue,
   getNumberField,
   MAX_NOTES_LENGTH,
+  NUMBER_FIELDS,
 } from './profileFields';
 import { getNameKey, MAX_NAME_LENGTH } from './profileName';
 
@@ -41,36 +43,41 @@ function describeMalformedNumber(input, unit) {
     : 'Must be a number';
 }
 
-function testRange(key, value, context) {
-  const { precision } = getNumberField(key);
+function findRangeError({ key, precision }, value, profile) {
   if (precision === 0 && !Number.isInteger(value)) {
-    return context.createError({ message: 'Must be a whole number' });
+    return 'Must be a whole number';
   }
-  const profile = context.from.at(-1).value;
   const range = getAllowedRange(key, profile);
-  const rounded = Number(value.toFixed(precision));
-  if (range === null || (rounded >= range.min && rounded <= range.max)) {
-    return true;
-  }
-  return context.createError({
-    message: `Must be ${formatAllowedRange(key, range)}`,
-  });
+  const rounded = Math.round(value * 10 ** precision) / 10 ** precision;
+  return range && (rounded < range.min || rounded > range.max)
+    ? `Must be ${formatAllowedRange(key, range)}`
+    : null;
 }
 
-function testOrder(key, value, context) {
+function findOrderError({ key }, value, { params }) {
   for (const [ruleKey, relation, otherKey, otherName] of ORDER_RULES) {
-    const otherValue = context.parent[otherKey];
-    if (ruleKey !== key || !Number.isFinite(otherValue)) {
+    if (ruleKey !== key || !Number.isFinite(params[otherKey])) {
       continue;
     }
-    const difference = compareValues(key, value, otherValue);
+    const difference = compareValues(key, value, params[otherKey]);
     if (relation === 'below' ? difference >= 0 : difference <= 0) {
-      return context.createError({
-        message: `Must be ${relation} the ${otherName}, ${formatFieldValue(otherKey, otherValue)}`,
-      });
+      return `Must be ${relation} the ${otherName}, ${formatFieldValue(otherKey, params[otherKey])}`;
     }
   }
-  return true;
+  return null;
+}
+
+/** Runs on the whole cast profile, since a range depends on other fields. */
+function testRangesAndOrder(profile, { createError }) {
+  const errors = NUMBER_FIELDS.flatMap(field => {
+    const value = getFieldValue(profile, field);
+    const message =
+      Number.isFinite(value) &&
+      (findRangeError(field, value, profile) ??
+        findOrderError(field, value, profile));
+    return message ? [createError({ path: field.path, message })] : [];
+  });
+  return errors.length === 0 || new ValidationError(errors);
 }
 
 function createNumberSchema(key) {
@@ -82,9 +89,7 @@ function createNumberSchema(key) {
     .typeError(({ originalValue }) =>
       describeMalformedNumber(originalValue, unit),
     )
-    .required('A value is required')
-    .test('range', (value, context) => testRange(key, value, context))
-    .test('order', (value, context) => testOrder(key, value, context));
+    .required('A value is required');
 }
 
 /**
@@ -118,7 +123,7 @@ export const profileSchema = object({
       PARAMETER_KEYS.map(key => [key, createNumberSchema(key)]),
     ),
   ),
-});
+}).test('rangesAndOrder', testRangesAndOrder);
 
 /** Converts text to numbers without validating: blank is null, malformed NaN. */
 export function castProfile(input) {

@@ -57,3 +57,8 @@ export function listLogRows(log) {
 export function findRecordDetails(logs) {
   return logs.findLast(log => log.recordDetails)?.recordDetails ?? null;
 }
+
+/** True if the transfer changed, or may have changed, a value on the board. */
+export function isRestorable({ state, mayBePartial, changedParams }) {
+  return changedParams.length > 0 && (state === 'success' || mayBePartial);
+}
