@@ -1,0 +1,111 @@
+const LIGHT_TOKENS = {
+  background: '#FFFFFF',
+  card: '#F1F4FF',
+  sheet: '#FFFFFF',
+  tabBar: '#E5ECFF',
+  text: '#000C29',
+  secondaryText: '#4F5A85',
+  divider: '#D5DAEE',
+  outline: '#7580AC',
+  primary: '#002682',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#D6E3FF',
+  header: '#002682',
+  chartSeries: '#4A6CFF',
+  success: '#2E6B00',
+  successContainer: '#E8F5D8',
+  warning: '#805600',
+  warningContainer: '#FFEFD5',
+  error: '#BA1200',
+  errorContainer: '#FFDAD6',
+  surfaceDisabled: '#E1E5F4',
+  onSurfaceDisabled: '#5A6387',
+};
+
+const DARK_TOKENS = {
+  background: '#070D22',
+  card: '#131C3D',
+  sheet: '#131C3D',
+  tabBar: '#131C3D',
+  text: '#E8ECFF',
+  secondaryText: '#A5AFD6',
+  divider: '#28335E',
+  outline: '#6874A6',
+  primary: '#B3C3FF',
+  onPrimary: '#001653',
+  primaryContainer: '#22306B',
+  header: '#001F6B',
+  chartSeries: '#8099FF',
+  success: '#A5E85A',
+  successContainer: '#1A3700',
+  warning: '#F2AE14',
+  warningContainer: '#3E2D00',
+  error: '#FFB4AB',
+  errorContainer: '#5C0A06',
+  surfaceDisabled: '#1A2345',
+  onSurfaceDisabled: '#8791B9',
+};
+
+// The header is navy in both schemes, so its content keeps these colours.
+const SHARED_TOKENS = {
+  onHeader: '#FFFFFF',
+  headerSecondaryText: '#C3CFFF',
+  headerAccent: '#86DF20',
+  onHeaderAccent: '#000C29',
+  headerWarning: '#F2AE14',
+  headerError: '#FFB4AB',
+  headerTile: 'rgba(255, 255, 255, 0.14)',
+  headerDecoration: 'rgba(255, 255, 255, 0.08)',
+  backdrop: 'rgba(0, 6, 26, 0.6)',
+  shadow: '#000000',
+  scrim: '#000000',
+  transparent: 'transparent',
+};
+
+/** Assigns a token to each remaining Paper role, so that no default shows. */
+function createColors(tokens) {
+  const {
+    background,
+    card,
+    sheet,
+    text,
+    primary,
+    onPrimary,
+    primaryContainer,
+  } = tokens;
+  return {
+    ...SHARED_TOKENS,
+    ...tokens,
+    onPrimaryContainer: primary,
+    secondary: primary,
+    onSecondary: onPrimary,
+    secondaryContainer: primaryContainer,
+    onSecondaryContainer: primary,
+    tertiary: primary,
+    onTertiary: onPrimary,
+    tertiaryContainer: primaryContainer,
+    onTertiaryContainer: primary,
+    onError: background,
+    onErrorContainer: tokens.error,
+    onBackground: text,
+    surface: background,
+    onSurface: text,
+    surfaceVariant: card,
+    onSurfaceVariant: tokens.secondaryText,
+    outlineVariant: tokens.divider,
+    inverseSurface: text,
+    inverseOnSurface: background,
+    inversePrimary: primaryContainer,
+    elevation: {
+      level0: SHARED_TOKENS.transparent,
+      level1: card,
+      level2: sheet,
+      level3: sheet,
+      level4: sheet,
+      level5: sheet,
+    },
+  };
+}
+
+export const lightColors = createColors(LIGHT_TOKENS);
+export const darkColors = createColors(DARK_TOKENS);

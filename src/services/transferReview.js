@@ -1,0 +1,82 @@
+import { validateProfile } from '../domain/profile/profileSchema';
+import { findDeviceErrors } from '../domain/transfer/planErrors';
+import {
+  resolveRestoreSettings,
+  resolveTargetSettings,
+} from '../domain/transfer/targetSettings';
+import {
+  createRefusedPlan,
+  createTransferPlan,
+} from '../domain/transfer/transferPlan';
+
+/** Adds the `plan` that follows from the other fields of a review. */
+export function planReview(review) {
+  const { targetSettings, deviceSettings, status, hasPartialSettings } = review;
+  return {
+    ...review,
+    plan: createTransferPlan(
+      targetSettings,
+      deviceSettings,
+      status,
+      hasPartialSettings,
+    ),
+  };
+}
+
+async function readReview(
+  { link, transferLogRepository },
+  device,
+  cellCount,
+  resolveTarget,
+) {
+  // Reading parameters can take a write frame, so these refusals come first.
+  const status = await link.readStatus();
+  const errors = findDeviceErrors(cellCount, {
+    isWritable: device.isWritable,
+    cellCount: status.cellVoltagesV.length,
+  });
+  if (errors.length > 0) {
+    return { plan: createRefusedPlan(errors) };
+  }
+
+  const deviceSettings = await link.readParams();
+  const interruptedLog = await transferLogRepository.findInterrupted(device.id);
+  return planReview({
+    targetSettings: resolveTarget(
+      deviceSettings,
+      interruptedLog?.changedParams,
+    ),
+    deviceSettings,
+    status,
+    hasPartialSettings: interruptedLog !== null,
+  });
+}
+
+/** Reads the connected `device` and plans the transfer of `profile` to it. */
+export async function reviewProfileTransfer(services, device, profile) {
+  if (Object.keys(validateProfile(profile)).length > 0) {
+    return { plan: createRefusedPlan([{ type: 'invalidProfile' }]) };
+  }
+  return readReview(
+    services,
+    device,
+    profile.cellCount,
+    (deviceSettings, interruptedKeys) =>
+      resolveTargetSettings(profile, deviceSettings, interruptedKeys),
+  );
+}
+
+/** Plans the return to the settings that the log `logId` saved before writing. */
+export async function reviewRestore(services, device, logId) {
+  const [log] = await services.transferLogRepository.listByIds([logId]);
+  if (log.deviceId !== device.id) {
+    return {
+      plan: createRefusedPlan([
+        { type: 'otherDevice', deviceName: log.device.name },
+      ]),
+    };
+  }
+  return readReview(services, device, log.previousSettings.cellCount, () =>
+    resolveRestoreSettings(log.previousSettings),
+  );
+}
