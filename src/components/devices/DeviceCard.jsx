@@ -1,0 +1,56 @@
+import { formatAge } from '../../utils/formatDate';
+import { formatShortId, getDeviceName } from '../../utils/formatDevice';
+import { IconAction } from '../common/IconAction';
+import { IconTile } from '../common/IconTile';
+import { ListCard } from '../common/ListCard';
+import { Tag } from '../common/Tag';
+import { SignalStrength } from './SignalStrength';
+
+function renderTag({ isVerified, isKnown }) {
+  if (isVerified) {
+    return <Tag label="Verified" tone="success" />;
+  }
+  return isKnown && <Tag label="Known" />;
+}
+
+export function DeviceCard({
+  device,
+  isConnected,
+  isVerified,
+  nowMs,
+  onPress,
+  onRename,
+}) {
+  const { id, maker, rssi, lastSeenAt, isKnown } = device;
+  const name = getDeviceName(device);
+  const details = [
+    maker,
+    formatShortId(id),
+    isConnected ? 'live' : formatAge(lastSeenAt, nowMs),
+  ];
+  return (
+    <ListCard
+      leading={
+        <IconTile
+          icon={maker ? 'car-battery' : 'bluetooth'}
+          tone={isConnected || isVerified ? 'success' : 'primary'}
+        />
+      }
+      title={name}
+      tag={renderTag({ isVerified, isKnown })}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={Number.isFinite(rssi) && <SignalStrength rssi={rssi} />}
+      action={
+        onRename && (
+          <IconAction
+            icon="pencil-outline"
+            label={`Rename ${name}`}
+            color="secondaryText"
+            onPress={onRename}
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { Platform } from 'react-native';
+import { formatSetting } from '../../domain/formatValue';
+import {
+  formatAllowedRange,
+  getAllowedRange,
+  getFieldValue,
+} from '../../domain/profile/profileFields';
+import { useTempUnit } from '../../hooks/useSettings';
+import { FormField } from '../common/FormField';
+
+// The iOS number pads have no minus key, and Android's decimal pad is unsigned.
+const SIGNED_KEYBOARD =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+function getKeyboardType({ unit, precision }) {
+  if (unit === '°C') {
+    return SIGNED_KEYBOARD;
+  }
+  return precision === 0 ? 'number-pad' : 'decimal-pad';
+}
+
+function createHint(field, draft, tempUnit) {
+  const range = getAllowedRange(field.key, draft);
+  const value = getFieldValue(draft, field);
+  const showsFahrenheit =
+    field.unit === '°C' && tempUnit === 'F' && Number.isFinite(value);
+  const parts = [
+    value === null && 'Required',
+    range ? formatAllowedRange(field.key, range) : 'depends on the cell count',
+    showsFahrenheit && `now ${formatSetting(field.key, value, tempUnit)}`,
+  ];
+  const hint = parts.filter(Boolean).join(' · ');
+  return hint[0].toUpperCase() + hint.slice(1);
+}
+
+export function NumberField({ form, field }) {
+  const tempUnit = useTempUnit();
+  return (
+    <FormField
+      control={form.control}
+      name={field.path}
+      label={field.fieldLabel}
+      accessibilityLabel={field.label}
+      unit={field.unit}
+      error={form.getVisibleError(field.key)}
+      warning={form.warnings[field.key]}
+      hint={createHint(field, form.draft, tempUnit)}
+      keyboardType={getKeyboardType(field)}
+      autoCorrect={false}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useBatch } from '../../hooks/useBatch';
+import { ActionButton } from '../common/ActionButton';
+
+export function ResultActions({ transfer }) {
+  const navigation = useNavigation();
+  const batch = useBatch();
+  const { log, profile, isConnected } = transfer;
+
+  if (log.state !== 'success') {
+    return (
+      <ActionButton
+        icon="refresh"
+        label={isConnected ? 'Review and re-send' : 'Reconnect and re-send'}
+        onPress={transfer.reviewAgain}
+      />
+    );
+  }
+  const logIds = batch.logIds.includes(log.id) ? batch.logIds : [log.id];
+  return (
+    <>
+      <ActionButton
+        icon="file-document-outline"
+        label="Share commissioning record"
+        onPress={() => navigation.navigate('Record', { logIds })}
+      />
+      {profile && (
+        <ActionButton
+          variant="outlined"
+          label="Next pack"
+          onPress={() => batch.startNextPack(log)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { PasscodeDialog } from '../components/devices/PasscodeDialog';
+import { FatalErrorView } from '../components/layout/FatalErrorView';
+import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { LaunchScreen } from '../screens/Launch/LaunchScreen';
+import { RootStack } from './RootStack';
+
+export function NavigationRoot({ theme }) {
+  const { isReady, error, retryStart } = useAppLifecycle();
+  if (error) {
+    return <FatalErrorView error={error} onRetry={retryStart} />;
+  }
+  if (!isReady) {
+    return <LaunchScreen />;
+  }
+  return (
+    <NavigationContainer theme={theme}>
+      <RootStack />
+      <PasscodeDialog />
+    </NavigationContainer>
+  );
+}
