@@ -25,7 +25,7 @@ const LIGHT_TOKENS = {
 const DARK_TOKENS = {
   background: '#070D22',
   card: '#131C3D',
-  sheet: '#131C3D',
+  sheet: '#18224A',
   tabBar: '#131C3D',
   text: '#E8ECFF',
   secondaryText: '#A5AFD6',

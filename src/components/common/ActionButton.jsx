@@ -13,6 +13,8 @@ const VARIANTS = {
   accent: { color: 'onHeaderAccent', fill: 'headerAccent' },
   outlined: { color: 'primary', border: 'outline' },
   text: { color: 'primary' },
+  disabled: { color: 'onSurfaceDisabled', fill: 'surfaceDisabled' },
+  disabledText: { color: 'onSurfaceDisabled' },
 };
 
 /** Unlike Paper's Button, its label wraps at large text sizes. */
@@ -27,13 +29,11 @@ export function ActionButton({
   style,
 }) {
   const { colors } = useTheme();
-  const {
-    fill,
-    border = 'transparent',
-    color: variantColor,
-  } = VARIANTS[variant];
-  const contentColor = disabled ? 'onSurfaceDisabled' : (color ?? variantColor);
   const isCompact = variant === 'text';
+  const disabledVariant = isCompact ? 'disabledText' : 'disabled';
+  const tokens = VARIANTS[disabled ? disabledVariant : variant];
+  const { fill = 'transparent', border = 'transparent' } = tokens;
+  const contentColor = color && !disabled ? color : tokens.color;
   return (
     <TouchableRipple
       borderless
@@ -44,13 +44,7 @@ export function ActionButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        {
-          borderColor:
-            colors[disabled && !isCompact ? 'surfaceDisabled' : border],
-        },
-        fill && {
-          backgroundColor: colors[disabled ? 'surfaceDisabled' : fill],
-        },
+        { backgroundColor: colors[fill], borderColor: colors[border] },
         style,
       ]}
     >

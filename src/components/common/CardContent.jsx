@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CARD_PADDING } from '../../config/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Caption } from './Caption';
 import { Typography } from './Typography';
 
@@ -12,8 +13,15 @@ export function CardContent({
   trailing,
   hasAction,
 }) {
+  const isNarrow = useIsNarrow();
   return (
-    <View style={[styles.content, hasAction && styles.besideAction]}>
+    <View
+      style={[
+        styles.content,
+        isNarrow && styles.narrow,
+        hasAction && styles.besideAction,
+      ]}
+    >
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
@@ -37,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 14,
   },
+  narrow: { gap: 8, paddingHorizontal: 10 },
   besideAction: { paddingRight: 0 },
   texts: { flex: 1 },
   titleRow: {

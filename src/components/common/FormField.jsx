@@ -66,6 +66,9 @@ export const FormField = memo(function FormFieldView({
           <Caption color={helperLine.color}>{helperLine.text}</Caption>
         </View>
       ) : null}
+      {error && hint && field.value === '' ? (
+        <Caption style={styles.helperLine}>{hint}</Caption>
+      ) : null}
     </View>
   );
 });

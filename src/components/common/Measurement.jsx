@@ -18,7 +18,10 @@ export function Measurement({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
     >
       {value}
-      <Typography variant="unit" color={unitColor}>{` ${unit}`}</Typography>
+      <Typography
+        variant="unit"
+        color={unitColor}
+      >{`\u00a0${unit}`}</Typography>
     </Typography>
   );
 }

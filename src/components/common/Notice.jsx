@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { bindUnits } from '../../utils/bindUnits';
 import { ActionButton } from './ActionButton';
 import { Panel } from './Panel';
 import { ThemedIcon } from './ThemedIcon';
@@ -26,7 +27,7 @@ export function Notice({ tone = 'primary', icon, title, body, actions = [] }) {
         </Typography>
         {body ? (
           <Typography color={tone} style={styles.body}>
-            {body}
+            {bindUnits(body)}
           </Typography>
         ) : null}
         {actions.length > 0 && (

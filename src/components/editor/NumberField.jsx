@@ -19,13 +19,13 @@ function getKeyboardType({ unit, precision }) {
   return precision === 0 ? 'number-pad' : 'decimal-pad';
 }
 
-function createHint(field, draft, tempUnit) {
+function createHint(field, { draft, hasError, tempUnit }) {
   const range = getAllowedRange(field.key, draft);
   const value = getFieldValue(draft, field);
   const showsFahrenheit =
     field.unit === '°C' && tempUnit === 'F' && Number.isFinite(value);
   const parts = [
-    value === null && 'Required',
+    value === null && !hasError && 'Required',
     range ? formatAllowedRange(field.key, range) : 'depends on the cell count',
     showsFahrenheit && `now ${formatSetting(field.key, value, tempUnit)}`,
   ];
@@ -35,6 +35,7 @@ function createHint(field, draft, tempUnit) {
 
 export function NumberField({ form, field }) {
   const tempUnit = useTempUnit();
+  const error = form.getVisibleError(field.key);
   return (
     <FormField
       control={form.control}
@@ -42,9 +43,13 @@ export function NumberField({ form, field }) {
       label={field.fieldLabel}
       accessibilityLabel={field.label}
       unit={field.unit}
-      error={form.getVisibleError(field.key)}
+      error={error}
       warning={form.warnings[field.key]}
-      hint={createHint(field, form.draft, tempUnit)}
+      hint={createHint(field, {
+        draft: form.draft,
+        hasError: Boolean(error),
+        tempUnit,
+      })}
       keyboardType={getKeyboardType(field)}
       autoCorrect={false}
     />

@@ -43,7 +43,8 @@ export function TitleBar({ title, subtitle, isBranded = false, children }) {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 64,
+    minHeight: 68,
+    paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: -12,

@@ -1,21 +1,19 @@
 import { useState } from 'react';
-import { formatCount, formatSetting } from '../../domain/formatValue';
-import { getSetting, PARAMETERS } from '../../domain/parameters';
+import { formatCount } from '../../domain/formatValue';
+import { getSetting, PARAMETER_KEYS } from '../../domain/parameters';
 import { formatFieldValue } from '../../domain/profile/profileFields';
 import { createUniqueName } from '../../domain/profile/profileName';
 import { getProfileWarnings } from '../../domain/profile/profileWarnings';
 import { useProfiles } from '../../hooks/useProfiles';
-import { useTempUnit } from '../../hooks/useSettings';
 import { IconTile } from '../common/IconTile';
 import { Notice } from '../common/Notice';
 import { RowPanel } from '../common/RowPanel';
 import { SectionHeading } from '../common/SectionHeading';
+import { SettingTable } from '../common/SettingTable';
 import { ValueRow } from '../common/ValueRow';
-import { ValueTable } from '../common/ValueTable';
 
 export function ImportPreview({ profile }) {
   const { chemistry, cellCount, capacityAh, notes, params } = profile;
-  const tempUnit = useTempUnit();
   const { profiles } = useProfiles('date');
   // Taken once: after Save the imported profile would clash with itself.
   const [existingNames] = useState(() => profiles.map(({ name }) => name));
@@ -45,12 +43,7 @@ export function ImportPreview({ profile }) {
         />
       ))}
       <SectionHeading title="Protection values" />
-      <ValueTable
-        rows={PARAMETERS.map(({ key, label }) => [
-          label,
-          formatSetting(key, params[key], tempUnit),
-        ])}
-      />
+      <SettingTable keys={PARAMETER_KEYS} values={params} />
     </>
   );
 }

@@ -1,26 +1,21 @@
-import { formatCount, formatSetting } from '../../domain/formatValue';
-import { getSetting, GROUPS } from '../../domain/parameters';
+import { formatCount } from '../../domain/formatValue';
+import { GROUPS } from '../../domain/parameters';
 import {
   listBoardOnlyKeys,
   listProtectionRows,
 } from '../../domain/status/protectionRows';
-import { useTempUnit } from '../../hooks/useSettings';
 import { Notice } from '../common/Notice';
 import { RowPanel } from '../common/RowPanel';
 import { SectionHeading } from '../common/SectionHeading';
-import { ValueTable } from '../common/ValueTable';
+import { SettingTable } from '../common/SettingTable';
 import { ProtectionRow } from './ProtectionRow';
 
 const PARAMETER_GROUPS = GROUPS.filter(({ id }) => id !== 'pack');
 
 export function ProtectionTable({ deviceSettings, profile, onChangeProfile }) {
-  const tempUnit = useTempUnit();
   const rows = listProtectionRows(deviceSettings, profile);
   const differenceCount = rows.filter(row => row.isDifferent).length;
-  const boardOnlyRows = listBoardOnlyKeys(deviceSettings).map(key => [
-    getSetting(key).label,
-    formatSetting(key, deviceSettings.values[key], tempUnit),
-  ]);
+  const boardOnlyKeys = listBoardOnlyKeys(deviceSettings);
   return (
     <>
       {profile && (
@@ -45,10 +40,10 @@ export function ProtectionTable({ deviceSettings, profile, onChangeProfile }) {
             ))}
         </RowPanel>
       ))}
-      {boardOnlyRows.length > 0 && (
+      {boardOnlyKeys.length > 0 && (
         <>
           <SectionHeading title="Also on this board" />
-          <ValueTable rows={boardOnlyRows} />
+          <SettingTable keys={boardOnlyKeys} values={deviceSettings.values} />
         </>
       )}
     </>

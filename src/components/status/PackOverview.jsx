@@ -1,16 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../domain/formatValue';
 import {
   getCurrentDirection,
   getPowerW,
 } from '../../domain/status/statusSummary';
+import { usePanelWidth } from '../../hooks/usePanelWidth';
 import { Caption } from '../common/Caption';
 import { Measurement } from '../common/Measurement';
 import { SocGauge } from './SocGauge';
 import { SwitchState } from './SwitchState';
 
 const MAX_GAUGE_SIZE = 154;
-const GAUGE_WIDTH_FRACTION = 0.44;
+const GAUGE_WIDTH_FRACTION = 0.5;
 const NUMERAL_PROPS = {
   variant: 'displaySmall',
   color: 'onHeader',
@@ -26,7 +27,7 @@ function describeCurrent(status) {
 
 /** Gauge, voltage, current and switch states, on the navy header. */
 export function PackOverview({ status }) {
-  const { width } = useWindowDimensions();
+  const width = usePanelWidth();
   return (
     <View style={styles.overview}>
       <View style={styles.readings}>
@@ -66,6 +67,6 @@ export function PackOverview({ status }) {
 const styles = StyleSheet.create({
   overview: { gap: 18 },
   readings: { flexDirection: 'row', alignItems: 'center' },
-  numerals: { flex: 1, gap: 10, marginLeft: '7%' },
+  numerals: { flex: 1, gap: 10, marginLeft: '6%' },
   switches: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
 });

@@ -6,21 +6,24 @@ import { formatNumber } from '../../domain/formatValue';
 import { Caption } from '../common/Caption';
 import { Measurement } from '../common/Measurement';
 
-const STROKE_WIDTH = 13;
+const STROKE_FRACTION = 0.085;
+const MIN_SIZE_FOR_LARGE_TEXT = 140;
 const LOW_SOC_PCT = 20;
 
 export const SocGauge = memo(function SocGaugeView({ socPct, size }) {
   const { colors } = useTheme();
   const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
+  const strokeWidth = size * STROKE_FRACTION;
+  const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const ring = {
     cx: center,
     cy: center,
     r: radius,
     fill: 'none',
-    strokeWidth: STROKE_WIDTH,
+    strokeWidth,
   };
+  const hasLargeText = size >= MIN_SIZE_FOR_LARGE_TEXT;
   const socText = formatNumber(socPct);
   return (
     <View accessible role="img" aria-label={`State of charge ${socText} %`}>
@@ -40,11 +43,15 @@ export const SocGauge = memo(function SocGaugeView({ socPct, size }) {
         <Measurement
           value={socText}
           unit="%"
-          variant="displayMedium"
+          variant={hasLargeText ? 'displayMedium' : 'displaySmall'}
           color="onHeader"
           unitColor="headerSecondaryText"
         />
-        <Caption color="headerSecondaryText" maxFontSizeMultiplier={1.1}>
+        <Caption
+          variant={hasLargeText ? 'bodySmall' : 'labelSmall'}
+          color="headerSecondaryText"
+          maxFontSizeMultiplier={1.1}
+        >
           State of charge
         </Caption>
       </View>

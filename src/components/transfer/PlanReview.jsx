@@ -4,6 +4,7 @@ import { describePlanIssue, formatLabels } from '../../utils/planMessages';
 import { Footnote } from '../common/Footnote';
 import { Notice } from '../common/Notice';
 import { SectionHeading } from '../common/SectionHeading';
+import { SettingTable } from '../common/SettingTable';
 import { ChangeList } from './ChangeList';
 import { WarningList } from './WarningList';
 
@@ -53,6 +54,9 @@ export function PlanReview({ review }) {
       )}
       {hasChanges && (
         <ChangeList plan={plan} requestedValues={requestedValues} />
+      )}
+      {!hasChanges && (
+        <SettingTable keys={plan.matchingKeys} values={targetSettings.values} />
       )}
       {omittedKeys.length > 0 && (
         <Notice

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { bindUnits } from '../../utils/bindUnits';
 import { Panel } from '../common/Panel';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { Typography } from '../common/Typography';
@@ -15,7 +16,7 @@ export function WarningList({ messages }) {
               variant="labelMedium"
               color="warning"
             >{`${title}.`}</Typography>
-            {` ${body}`}
+            {` ${bindUnits(body)}`}
           </Typography>
         </View>
       ))}

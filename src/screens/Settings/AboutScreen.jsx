@@ -31,8 +31,8 @@ export function AboutScreen() {
         <SectionHeading title="Privacy" />
         <Typography color="secondaryText">
           Cellwright works offline and collects nothing. Your data stays on this
-          phone and is left out of its backups, so export the profiles that you
-          want to keep.
+          phone, is in no backup, and is deleted with the app, so export the
+          profiles that you want to keep.
         </Typography>
         <SectionHeading title="Safety" />
         <Typography color="secondaryText">
