@@ -5,9 +5,10 @@ export function createTextSchema(maxLength) {
   return (
     string()
       .typeError('Must be text')
+      // Starts from `input`, because yup has converted 1.50 to "1.5" by now.
       // The phone's SQLite binding truncates text at a NUL character.
-      .transform(text =>
-        typeof text === 'string' ? text.replaceAll('\0', '') : text,
+      .transform((_, input) =>
+        typeof input === 'string' ? input.replaceAll('\0', '') : input,
       )
       .ensure()
       .test(

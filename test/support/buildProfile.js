@@ -31,3 +31,9 @@ export function buildProfile({
     },
   };
 }
+
+/** The fields that the editor and the profile file hold. */
+export function getEditableFields(profile) {
+  const { name, chemistry, cellCount, capacityAh, notes, params } = profile;
+  return { name, chemistry, cellCount, capacityAh, notes, params };
+}

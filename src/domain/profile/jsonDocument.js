@@ -3,8 +3,9 @@ import { evaluate, parse, tokenize } from '@humanwhocodes/momoa';
 // JSON5 accepts what editors leave behind: a BOM, comments and trailing commas.
 const PARSER_OPTIONS = { mode: 'json5' };
 
-// The parser is recursive, so the depth is checked on the tokens first.
+// The parser recurses per level and per comment, so the tokens are checked first.
 const MAX_DEPTH = 32;
+const MAX_COMMENT_COUNT = 500;
 const DEPTH_CHANGES = { LBrace: 1, LBracket: 1, RBrace: -1, RBracket: -1 };
 
 function exceedsMaxDepth(tokens) {
@@ -21,10 +22,15 @@ function exceedsMaxDepth(tokens) {
 /** Returns `{rootNode}`, or `{errorMessage}` if `text` cannot be parsed. */
 export function parseJsonDocument(text) {
   try {
-    if (exceedsMaxDepth(tokenize(text, PARSER_OPTIONS))) {
+    const tokens = tokenize(text, PARSER_OPTIONS);
+    if (exceedsMaxDepth(tokens)) {
       return {
         errorMessage: `It is nested more than ${MAX_DEPTH} levels deep`,
       };
+    }
+    const comments = tokens.filter(({ type }) => type.endsWith('Comment'));
+    if (comments.length > MAX_COMMENT_COUNT) {
+      return { errorMessage: `It has more than ${MAX_COMMENT_COUNT} comments` };
     }
     return { rootNode: parse(text, PARSER_OPTIONS).body };
   } catch (error) {
@@ -51,11 +57,16 @@ export function readMembers(objectNode) {
   return { nodesByKey, duplicateKeys: [...duplicateKeys] };
 }
 
-/** Evaluates those of `keys` that are present. */
+// An object with a "toString" or "valueOf" member would throw when coerced.
+function evaluateScalar(node) {
+  return ['Object', 'Array'].includes(node.type) ? {} : evaluate(node);
+}
+
+/** Evaluates those of `keys` that are present. An object or array gives `{}`. */
 export function evaluateMembers(nodesByKey, keys) {
   return Object.fromEntries(
     keys
       .filter(key => nodesByKey.has(key))
-      .map(key => [key, evaluate(nodesByKey.get(key))]),
+      .map(key => [key, evaluateScalar(nodesByKey.get(key))]),
   );
 }

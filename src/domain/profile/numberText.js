@@ -1,10 +1,17 @@
-const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
-const THOUSANDS_PATTERN = /^[1-9]\d?\.\d{3}$/;
+// String(value) writes very small and very large values with a signed exponent.
+const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]\d+)?$/i;
+const THOUSANDS_PATTERN = /^\+?[1-9]\d?\.\d{3}$/;
 
 // "1,200" can mean 1.2 or 1200. Only in these units are both plausible.
 const AMBIGUOUS_UNITS = ['A', 'Ah'];
 
+// normalize() takes quadratic time on a long run of combining marks.
+const MAX_TEXT_LENGTH = 100;
+
 function normalizeNumberText(text, unit) {
+  if (text.length > MAX_TEXT_LENGTH) {
+    return '';
+  }
   return text
     .normalize('NFKC')
     .trim()

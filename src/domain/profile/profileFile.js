@@ -9,6 +9,9 @@ import { castProfile, validateProfile } from './profileSchema';
 
 export const MAX_PROFILE_FILE_BYTES = 256 * 1024;
 
+// A file can repeat thousands of keys, and each error is a row on the screen.
+const MAX_DUPLICATE_ERROR_COUNT = 30;
+
 const FILE_TYPE = 'bms-profile';
 const HEADER_KEYS = ['type', 'schemaVersion'];
 const PROFILE_KEYS = ['name', 'chemistry', 'cellCount', 'capacityAh', 'notes'];
@@ -67,8 +70,9 @@ function readProfile(root, params) {
   const paramValues = evaluateMembers(params.nodesByKey, PARAMETER_KEYS);
   const input = { ...fields, params: paramValues };
 
+  const duplicateKeys = [...root.duplicateKeys, ...params.duplicateKeys];
   const errors = [
-    ...[...root.duplicateKeys, ...params.duplicateKeys].map(field => ({
+    ...duplicateKeys.slice(0, MAX_DUPLICATE_ERROR_COUNT).map(field => ({
       field,
       message: 'Appears more than once',
     })),

@@ -60,7 +60,8 @@ function findOrderError({ key }, value, { params }) {
       continue;
     }
     const difference = compareValues(key, value, params[otherKey]);
-    if (relation === 'below' ? difference >= 0 : difference <= 0) {
+    const isOrdered = relation === 'below' ? difference < 0 : difference > 0;
+    if (!isOrdered) {
       return `Must be ${relation} the ${otherName}, ${formatFieldValue(otherKey, params[otherKey])}`;
     }
   }
