@@ -70,6 +70,26 @@ export function createTransferLogRepository(database) {
       return row && row.state !== 'success' ? mapper.parseRow(row) : null;
     },
 
+    /**
+     * The planned changes of the logs that may have written partly between `logId`
+     * and the device's last success before it, the newest log first.
+     */
+    async listInterruptedChangesBefore(logId) {
+      const rows = await database.execute(
+        `SELECT earlier.plan FROM transferLogs AS log
+         JOIN transferLogs AS earlier USING (deviceId)
+         WHERE log.id = ? AND earlier.mayBePartial = 'true'
+           AND earlier.rowid < log.rowid
+           AND earlier.rowid > (
+             SELECT IFNULL(MAX(rowid), 0) FROM transferLogs
+             WHERE deviceId = log.deviceId AND state = 'success' AND rowid < log.rowid
+           )
+         ORDER BY earlier.rowid DESC`,
+        [logId],
+      );
+      return rows.flatMap(row => mapper.parseRow(row).plan.changes);
+    },
+
     /** Marks the logs of a terminated app as failed and returns their ids. */
     async failUnfinished(errorCode) {
       const condition = "state IN ('pending', 'sending', 'verifying')";

@@ -68,7 +68,8 @@ export async function reviewProfileTransfer(services, device, profile) {
 
 /** Plans the return to the settings that the log `logId` saved before writing. */
 export async function reviewRestore(services, device, logId) {
-  const [log] = await services.transferLogRepository.listByIds([logId]);
+  const { transferLogRepository } = services;
+  const [log] = await transferLogRepository.listByIds([logId]);
   if (log.deviceId !== device.id) {
     return {
       plan: createRefusedPlan([
@@ -76,7 +77,9 @@ export async function reviewRestore(services, device, logId) {
       ]),
     };
   }
+  const interruptedChanges =
+    await transferLogRepository.listInterruptedChangesBefore(logId);
   return readReview(services, device, log.previousSettings.cellCount, () =>
-    resolveRestoreSettings(log.previousSettings),
+    resolveRestoreSettings(log.previousSettings, interruptedChanges),
   );
 }

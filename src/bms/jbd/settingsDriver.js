@@ -1,4 +1,5 @@
 import { CodedError, ErrorCode } from '../../domain/errors';
+import { getLimitKey } from '../../domain/transfer/dependentSettings';
 import { createDeviceSettings } from '../deviceSettings';
 import { createUnwritableKeyError } from '../linkErrors';
 import { detectParameterAccess } from './parameterAccess';
@@ -88,9 +89,14 @@ export function createSettingsDriver(channel, factoryMode, getBasicInfo) {
     const { usesBlocks, chipType } = access;
     const fields = listFields({ ...config, usesBlocks, chipType });
     const { values, ranges } = await readFields(fields);
-    if (Object.keys(values).length === 0) {
-      throw createReadRefusedError('any setting');
+    // Without this limit, the board's chemistry cannot be inferred.
+    if (!('cellOverVoltV' in values)) {
+      throw createReadRefusedError('cellOverVoltV');
     }
+    // A limit is read-only if a setting that must move with it was refused.
+    fields
+      .filter(({ key }) => !(key in values))
+      .forEach(({ key }) => delete ranges[getLimitKey(key)]);
     const barcode = await access.readBarcode();
     layout = { fields: fields.filter(({ key }) => key in values), ranges };
 

@@ -1,4 +1,5 @@
 import { CHEMISTRIES, inferChemistry } from '../chemistry';
+import { getLimitKey } from './dependentSettings';
 import { getRangeBounds, isWithinRange } from './deviceRange';
 import { findViolatedRules } from './orderRules';
 
@@ -38,8 +39,9 @@ function findChemistryError(changes, deviceSettings) {
   );
 }
 
+/** A dependent setting is reported only if its limit is within range. */
 function findRangeErrors(changes, { ranges }) {
-  return changes
+  const errors = changes
     .filter(({ key, newValue }) => !isWithinRange(key, newValue, ranges[key]))
     .map(({ key, newValue }) => ({
       type: 'outOfRange',
@@ -47,6 +49,8 @@ function findRangeErrors(changes, { ranges }) {
       value: newValue,
       ...getRangeBounds(ranges[key]),
     }));
+  const keys = errors.map(({ key }) => key);
+  return errors.filter(({ key }) => !keys.includes(getLimitKey(key)));
 }
 
 function findOrderErrors(changes, deviceSettings) {

@@ -6,7 +6,7 @@ import { quantizeValue } from './deviceRange';
 /**
  * Returns the values that the board should hold for `profile`, at the board's
  * resolution. A dependent setting is included when its limit changes, or when
- * `interruptedKeys`, the changes of a failed transfer, names it.
+ * `interruptedKeys`, the changes of a failed transfer, names it or its limit.
  */
 export function resolveTargetSettings(
   profile,
@@ -27,7 +27,8 @@ export function resolveTargetSettings(
   for (const { key, limitKey, deriveValue } of DEPENDENT_SETTINGS) {
     const isAffected =
       !isHeldByDevice(limitKey, values[limitKey]) ||
-      interruptedKeys.includes(key);
+      interruptedKeys.includes(key) ||
+      interruptedKeys.includes(limitKey);
     if (isAffected && key in ranges && limitKey in ranges) {
       const value = deriveValue(values[limitKey], profile);
       values[key] = quantizeValue(key, roundValue(key, value), ranges[key]);
@@ -45,15 +46,27 @@ export function resolveTargetSettings(
   };
 }
 
-/** The target that returns a board to the writable values that it once held. */
-export function resolveRestoreSettings(previousSettings) {
+/**
+ * The target that returns a board to the writable values that it once held.
+ * The backup of a re-send is half-written, so the `interruptedChanges` (newest
+ * first) that it contains are reverted too.
+ */
+export function resolveRestoreSettings(
+  previousSettings,
+  interruptedChanges = [],
+) {
   const { cellCount, values: previousValues, ranges } = previousSettings;
   const values = Object.fromEntries(
     Object.keys(ranges).map(key => [key, previousValues[key]]),
   );
+  for (const { key, oldValue, newValue } of interruptedChanges) {
+    if (compareValues(key, newValue, values[key]) === 0) {
+      values[key] = oldValue;
+    }
+  }
   return {
     isRestore: true,
-    chemistry: inferChemistry(previousValues.cellOverVoltV),
+    chemistry: inferChemistry(values.cellOverVoltV),
     cellCount,
     capacityAh: null,
     requestedValues: values,

@@ -53,6 +53,11 @@ export function listLogRows(log) {
   );
 }
 
+/** A pack that was sent to twice counts once. */
+export function countPacks(logs) {
+  return new Set(logs.map(log => log.deviceId)).size;
+}
+
 /** The site details of the last of `logs` that has any, or null. */
 export function findRecordDetails(logs) {
   return logs.findLast(log => log.recordDetails)?.recordDetails ?? null;
