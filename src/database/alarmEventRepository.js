@@ -30,9 +30,10 @@ export function createAlarmEventRepository(database) {
       );
     },
 
+    /** By rowid, which a change of the phone's clock cannot disturb. */
     async findLatest(deviceId, alarmKey) {
       const [row] = await database.execute(
-        'SELECT * FROM alarmEvents WHERE deviceId = ? AND alarmKey = ? ORDER BY startedAt DESC LIMIT 1',
+        'SELECT * FROM alarmEvents WHERE deviceId = ? AND alarmKey = ? ORDER BY rowid DESC LIMIT 1',
         [deviceId, alarmKey],
       );
       return row ?? null;

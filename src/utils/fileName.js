@@ -5,9 +5,13 @@ const MAX_PART_LENGTH = 50;
 // which includes the bidirectional overrides. Letters of any script remain.
 const UNSAFE_CHARACTERS = /(?:[^0-9A-Za-z\u00c0-\uffff]|[\u2000-\u206f\s])+/g;
 
+// Half of a surrogate pair makes encodeURIComponent throw.
+const LONE_SURROGATE = /^[\ud800-\udfff]$/;
+
 function sanitizePart(part) {
   const words = part.normalize('NFC').replace(UNSAFE_CHARACTERS, ' ').trim();
   return Array.from(words)
+    .filter(character => !LONE_SURROGATE.test(character))
     .slice(0, MAX_PART_LENGTH)
     .join('')
     .trim()

@@ -51,8 +51,10 @@ export function formatFileTime(time) {
 }
 
 export function formatTimeAtOffset(time, utcOffsetMinutes) {
-  return dayjs
-    .utc(time)
-    .utcOffset(utcOffsetMinutes)
-    .format('D MMM YYYY, HH:mm:ss [UTC]Z');
+  const date = dayjs.utc(time);
+  // utcOffset() is an hour off near a daylight saving change of the phone's zone.
+  const dateText = date
+    .add(utcOffsetMinutes, 'minute')
+    .format('D MMM YYYY, HH:mm:ss');
+  return `${dateText} UTC${date.utcOffset(utcOffsetMinutes).format('Z')}`;
 }

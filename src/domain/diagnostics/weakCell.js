@@ -9,11 +9,9 @@ const WINDOW_LENGTH = 5;
 const STEADY_FRACTION = 0.2;
 
 // Noise of ±2 mV per reading separates two equal drops by at most 8 mV.
+const DROP_NOISE_MV = 4;
 const MIN_EXCESS_MV = 10;
 const OUTLIER_RATIO = 1.5;
-
-// Below this drop, noise can hide a cell with twice the resistance.
-const MIN_CONCLUSIVE_DROP_MV = 15;
 
 function findCurrentStep(window) {
   const [before, beforeEdge, , afterEdge, after] = window.map(
@@ -48,10 +46,10 @@ function compareCellDrops({ before, after, stepA }) {
   if (isOutlier) {
     return { verdict: 'outlier', cellNumber: cellIndex + 1, ...figures };
   }
-  return {
-    verdict: otherDropMv >= MIN_CONCLUSIVE_DROP_MV ? 'uniform' : 'stepTooSmall',
-    ...figures,
-  };
+  // Otherwise noise could be hiding a cell with twice the resistance.
+  const isConclusive =
+    dropMv + DROP_NOISE_MV < 2 * (otherDropMv - DROP_NOISE_MV);
+  return { verdict: isConclusive ? 'uniform' : 'stepTooSmall', ...figures };
 }
 
 /**

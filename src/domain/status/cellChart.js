@@ -4,7 +4,7 @@ import { getAlarm } from '../alarms';
 import { summarizeCells } from './statusSummary';
 
 const AXIS_STEP_MV = 25;
-const OUTLIER_DEVIATION_V = 0.05;
+const OUTLIER_DEVIATION_MV = 50;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 28;
 
@@ -21,9 +21,8 @@ export function rateCells({ cellVoltagesV, alarms }) {
     if (faultCellNumbers.includes(index + 1)) {
       return 'error';
     }
-    return Math.abs(voltageV - medianV) > OUTLIER_DEVIATION_V
-      ? 'warning'
-      : null;
+    const deviationMv = Math.round(Math.abs(voltageV - medianV) * 1000);
+    return deviationMv > OUTLIER_DEVIATION_MV ? 'warning' : null;
   });
 }
 
@@ -37,7 +36,7 @@ export function layOutCellBars(cellVoltagesV, width, height) {
   const extentMv =
     Math.max(1, Math.ceil(largestMv / AXIS_STEP_MV)) * AXIS_STEP_MV;
   const xScale = scaleBand(cellVoltagesV.keys(), [0, width]).padding(0.3);
-  const heightScale = scaleLinear([0, extentMv], [0, height / 2]);
+  const heightScale = scaleLinear([0, extentMv], [0, height / 2]).clamp(true);
   const barWidth = Math.min(xScale.bandwidth(), MAX_BAR_WIDTH);
 
   const bars = deviationsMv.map((deviationMv, index) => {

@@ -1,4 +1,5 @@
 import { serializeProfile } from '../../domain/profile/profileFile';
+import { countPacks } from '../../domain/transfer/transferLog';
 import { createFileName } from '../../utils/fileName';
 import { formatFileTime, formatIsoTime } from '../../utils/formatDate';
 import { renderRecord } from '../record/recordDocument';
@@ -68,7 +69,8 @@ export function writeReadingsFile(files, { deviceName, readings }) {
 
 export async function writeRecordFile(files, { logs, recordDetails }) {
   const { device, startedAt } = logs.at(-1);
-  const subject = logs.length === 1 ? device.name : `${logs.length} packs`;
+  const packCount = countPacks(logs);
+  const subject = packCount === 1 ? device.name : `${packCount} packs`;
   const fileName = createFileName(
     ['commissioning', subject, formatFileTime(startedAt)],
     'pdf',

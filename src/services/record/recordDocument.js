@@ -1,5 +1,6 @@
 import { lightColors as colors } from '../../config/colors';
 import { formatCount } from '../../domain/formatValue';
+import { countPacks } from '../../domain/transfer/transferLog';
 import { renderLogSection } from './logSection';
 import { markup } from './markup';
 import {
@@ -26,7 +27,7 @@ function renderSummaryRow(log, index) {
 }
 
 function renderSummarySection(logs, detailFields) {
-  const packCount = new Set(logs.map(log => log.deviceId)).size;
+  const packCount = countPacks(logs);
   const verifiedCount = logs.filter(log => log.state === 'success').length;
   const header = renderHeader({
     title: `Summary of ${formatCount(packCount, 'pack')}`,

@@ -1,0 +1,8 @@
+/** Texts that change if they are treated as SQL, a number or JSON. */
+export const HOSTILE_TEXTS = [
+  "'); DROP TABLE profiles; --",
+  '? :name $1 %_ \\ "',
+  '007',
+  'null',
+  '储能\r\n🔋',
+];
