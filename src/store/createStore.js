@@ -6,6 +6,7 @@ import {
 import { addAlarmListener } from './listeners/alarmListener';
 import { addDeviceListener } from './listeners/deviceListener';
 import { addPollingListener } from './listeners/pollingListener';
+import { addTerminatedLogListener } from './listeners/terminatedLogListener';
 import { queryApi } from './queries/queryApi';
 import { appSlice } from './slices/appSlice';
 import { batchSlice } from './slices/batchSlice';
@@ -39,6 +40,7 @@ export function createStore(services) {
   addAlarmListener(listeners);
   addDeviceListener(listeners);
   addPollingListener(listeners);
+  addTerminatedLogListener(listeners);
 
   return configureStore({
     reducer,

@@ -1,7 +1,11 @@
-import { connectDevice } from '../slices/connectionSlice';
-import { readIdentity, saveConnectedDevice } from '../slices/devicesSlice';
+import { connectDevice, selectIsConnected } from '../slices/connectionSlice';
+import {
+  readIdentity,
+  saveConnectedDevice,
+  updateDevice,
+} from '../slices/devicesSlice';
 import { runAndReport } from '../slices/messageSlice';
-import { addReading } from '../slices/readingsSlice';
+import { addReading, selectLatestReading } from '../slices/readingsSlice';
 
 export function addDeviceListener(listeners) {
   listeners.startListening({
@@ -16,6 +20,19 @@ export function addDeviceListener(listeners) {
       // The identity requests would otherwise delay the first reading.
       await take(addReading.match);
       dispatch(readIdentity(id));
+    },
+  });
+
+  listeners.startListening({
+    predicate: (action, state, previousState) =>
+      selectIsConnected(previousState) && !selectIsConnected(state),
+    effect(action, { dispatch, getOriginalState }) {
+      const state = getOriginalState();
+      const reading = selectLatestReading(state);
+      if (reading) {
+        const changes = { lastSeenAt: new Date(reading.timeMs).toISOString() };
+        dispatch(updateDevice({ id: state.readings.deviceId, changes }));
+      }
     },
   });
 }

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { max } from 'd3-array';
 import {
   selectCurrentDevice,
   selectIsConnected,
@@ -26,6 +27,7 @@ export const selectDeviceGroups = createSelector(
               ...result,
               name: result.name ?? known.name,
               maker: known.maker,
+              lastSeenAt: max([known.lastSeenAt, result.lastSeenAt]),
               isKnown: true,
             }
           : result;

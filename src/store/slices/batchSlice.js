@@ -1,8 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { deleteProfile } from './profilesSlice';
+import { shallowEqual } from 'react-redux';
+import { deleteProfile, updateProfile } from './profilesSlice';
 import { sendTransfer } from './transferSlice';
 
-const initialState = { profileId: null, verifiedLogIdsByDevice: {} };
+const initialState = {
+  profileId: null,
+  params: null,
+  verifiedLogIdsByDevice: {},
+};
 
 /** One profile going onto several packs, from the first "Next pack" to "Finish". */
 export const batchSlice = createSlice({
@@ -14,6 +19,7 @@ export const batchSlice = createSlice({
         ? state
         : {
             profileId: log.profileId,
+            params: log.targetSettings.requestedValues,
             verifiedLogIdsByDevice: { [log.deviceId]: log.id },
           };
     },
@@ -30,6 +36,16 @@ export const batchSlice = createSlice({
           delete state.verifiedLogIdsByDevice[log.deviceId];
         }
       })
+      // A pack that holds the earlier values no longer matches the profile.
+      .addCase(
+        updateProfile.fulfilled,
+        (state, { payload: { id, params } }) => {
+          if (id === state.profileId && !shallowEqual(params, state.params)) {
+            state.params = params;
+            state.verifiedLogIdsByDevice = {};
+          }
+        },
+      )
       .addCase(deleteProfile.fulfilled, (state, { payload: profileId }) =>
         profileId === state.profileId ? initialState : state,
       ),

@@ -35,7 +35,12 @@ export const saveConnectedDevice = createThunk(
 
 export const updateDevice = createThunk(
   'devices/update',
-  async ({ id, changes }, { extra }) => {
+  async ({ id, changes }, { dispatch, getState, extra }) => {
+    const { device } = getState().connection;
+    // The row is missing if the write at connection time failed.
+    if (device?.id === id && !selectKnownDevice(getState(), id)) {
+      await dispatch(saveConnectedDevice(device));
+    }
     await extra.deviceRepository.update(id, changes);
     return { id, changes };
   },

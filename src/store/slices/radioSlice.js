@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isRejected } from '@reduxjs/toolkit';
 import { CodedError, ErrorCode } from '../../domain/errors';
 import { createThunk } from '../createThunk';
 
@@ -24,15 +24,19 @@ export const radioSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(
-      checkPermission.fulfilled,
-      (state, { payload: permission }) => {
+    builder
+      .addCase(checkPermission.fulfilled, (state, { payload: permission }) => {
         // Android's check cannot tell a refusal from a permission not yet requested.
         if (permission !== 'undetermined' || state.permission !== 'denied') {
           state.permission = permission;
         }
-      },
-    ),
+      })
+      // The radio can refuse although the permission check passed.
+      .addMatcher(isRejected, (state, { error }) => {
+        if (error.code === ErrorCode.PERMISSION_DENIED) {
+          state.permission = 'denied';
+        }
+      }),
 });
 
 export const { setPermission, setRadioState } = radioSlice.actions;

@@ -104,6 +104,10 @@ export const transferSlice = createSlice({
     }),
     omitUnsupportedParams(state, { payload: keys }) {
       const { review } = original(state);
+      // A second tap would list the same keys twice.
+      if (review.plan.errors.length === 0) {
+        return;
+      }
       state.review = planReview({
         ...review,
         targetSettings: omitSettings(review.targetSettings, keys),
