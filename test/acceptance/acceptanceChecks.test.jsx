@@ -7,11 +7,14 @@ import {
   advanceTime,
   chooseProfileAction,
   completeTransfer,
+  deleteProfile,
+  fillRequiredFields,
   getButton,
   getSharedFile,
   importFile,
   installApp,
   leaveForTab,
+  listWriteFrames,
   openTab,
   pressButton,
   pressRole,
@@ -39,15 +42,11 @@ test('1. Empty start', async () => {
 });
 
 test('2. Profile creation', async () => {
-  const app = await startInLibrary([]);
+  const app = await startInLibrary({ profiles: [] });
   await pressButton('New');
-  await typeText('Name', 'Garage');
   await pressRole('radio', 'LFP');
   await typeText('Cells in series', '16');
-  await typeText('Capacity', '100');
-  await typeText('Charge over-current', '50');
-  await typeText('Discharge over-current', '100');
-  await typeText('Short circuit', '500');
+  await fillRequiredFields('Garage');
 
   await pressButton('Save');
   expect(getButton('Garage')).toHaveTextContent(/LFP.*16 cells/);
@@ -129,7 +128,7 @@ test('8. Cell-count mismatch', async () => {
     screen.getByText(/^The profile is for 16 cells, but the device has 15/),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Send')).not.toBeOnTheScreen();
-  expect(board.requests.filter(({ kind }) => kind === 'write')).toEqual([]);
+  expect(listWriteFrames(board)).toEqual([]);
 });
 
 test('9. Export and import', async () => {
@@ -148,7 +147,7 @@ test('9. Export and import', async () => {
 });
 
 test('10. Bad import', async () => {
-  const app = await startInLibrary([]);
+  const app = await startInLibrary({ profiles: [] });
 
   await importFile(app, serializeProfile({ ...buildProfile(), cellCount: 40 }));
 
@@ -185,8 +184,7 @@ test('12. Delete profile', async () => {
   await startAfterTransfer();
   await leaveForTab('Profiles');
 
-  await chooseProfileAction('Delete');
-  await pressButton('Delete');
+  await deleteProfile();
   expect(screen.queryByText(PROFILE_NAME)).not.toBeOnTheScreen();
 
   await openTab('Transfers');

@@ -5,10 +5,11 @@ import { App } from '../../../App';
 import { createFakeAdapters } from '../../../dev/adapters/fakeAdapters';
 import { createRevocableAdapters } from '../../../dev/adapters/revocableAdapters';
 import { migrateDatabase } from '../../../src/database/migrateDatabase';
+import { saveAppSetting } from '../../../src/services/appSettings';
 import { createServices } from '../../../src/services/createServices';
 import { advanceTime, flushUpdates } from './interactions';
 
-export const START_TIME = '2027-03-10T09:00:00.000Z';
+const START_TIME = '2027-03-10T09:00:00.000Z';
 // Covers animations and a disconnect, and is shorter than any request timeout.
 const SHUTDOWN_DURATION_MS = 1000;
 
@@ -56,10 +57,17 @@ async function seedDatabase(services, { profiles = [], snapshots = [] }) {
  * An installation that has not started: its fake adapters, repositories on its
  * database, `start` and `restart`. `records` holds `profiles` and `snapshots`.
  */
-export async function installApp({ boards = [], ...records } = {}) {
+export async function installApp({
+  boards = [],
+  settings = {},
+  ...records
+} = {}) {
   const adapters = createFakeAdapters({ SQL, boards });
   const services = createServices(adapters);
   let run = null;
+  for (const [key, value] of Object.entries(settings)) {
+    await saveAppSetting(adapters.settingsStorage, key, value);
+  }
   if (Object.keys(records).length > 0) {
     await seedDatabase(services, records);
   }

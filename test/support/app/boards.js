@@ -1,25 +1,33 @@
 import { createJbdBoard } from '../../../dev/simulator';
+import { buildCellVoltages } from '../buildStatus';
 
 export const JbdRegister = {
+  EXIT_FACTORY_MODE: 0x01,
+  CELL_VOLTAGES: 0x04,
   CHARGE_OVER_TEMPERATURE_RELEASE: 0x19,
   CELL_OVER_VOLTAGE: 0x24,
 };
 
-export const JbdAlarmBit = { CELL_UNDER_VOLTAGE: 1, UNASSIGNED: 15 };
+const JBD_CELL_UNDER_VOLTAGE_BIT = 1;
 
 export function createSecondBoard() {
   return createJbdBoard({ id: 'A4:C1:38:5E:34:7B', name: 'JBD-SP16S020-B' });
 }
 
-/** The readings of 16 cells at 3.3 V, with cell 7 at `voltageV`. */
-export function createCellVoltagesV(voltageV) {
-  return Array(16).fill(3.3).with(6, voltageV);
+/** Takes cell 7 of a JBD board to 2.48 V with its alarm, or back to normal. */
+export function setCellUnderVoltage(board, isActive) {
+  board.pack.update({
+    cellVoltagesV: buildCellVoltages(isActive ? { 7: 2.48 } : {}),
+  });
+  board.setAlarmBits(isActive ? [JBD_CELL_UNDER_VOLTAGE_BIT] : []);
 }
 
-/** Sets the fault `faultType` once `board` has stored one parameter. */
-export function failAfterFirstWrite(board, faultType) {
-  const unsubscribe = board.onParameterWrite(() => {
-    unsubscribe();
-    board.setFault(faultType);
-  });
+export function listWriteFrames(board) {
+  return board.requests.filter(({ kind }) => kind === 'write');
+}
+
+export function countJbdPolls(board) {
+  return board.requests.filter(
+    ({ register }) => register === JbdRegister.CELL_VOLTAGES,
+  ).length;
 }

@@ -1,10 +1,14 @@
+import { screen } from '@testing-library/react-native';
 import { createJbdBoard } from '../../../dev/simulator';
 import { buildProfile } from '../buildProfile';
 import { startApp } from './appHarness';
 import {
+  advanceTime,
+  getButton,
   openTab,
   pressButton,
   pressRole,
+  simulateEvent,
   typeText,
   waitForText,
 } from './interactions';
@@ -12,10 +16,12 @@ import {
 export const PROFILE_NAME = buildProfile().name;
 export const CONFIRMATION_LABEL = 'I confirm these protection changes';
 export const STORAGE_ERROR = /^Could not use the phone’s storage/;
+export const FILE_WRITE_ERROR = /^Could not write the file/;
+export const FIRST_SCAN_REPORT_MS = 500;
 
 export async function scanAndSelect(board) {
   await pressButton('Scan');
-  await waitForText(/^Scanning · [1-9]/);
+  await advanceTime(FIRST_SCAN_REPORT_MS);
   await pressButton(board.name);
 }
 
@@ -29,15 +35,16 @@ export async function connectBoard(board) {
   await waitForReading();
 }
 
-/** Starts on Live Status of `board`, with `profile` in the library. */
+/** Starts on Live Status of `board`. `options` are those of `installApp`. */
 export async function startConnected({
   board = createJbdBoard(),
   otherBoards = [],
-  profile = buildProfile(),
+  ...options
 } = {}) {
   const app = await startApp({
     boards: [board, ...otherBoards],
-    profiles: [profile],
+    profiles: [buildProfile()],
+    ...options,
   });
   await connectBoard(board);
   return { ...app, board };
@@ -47,10 +54,14 @@ export function waitForReview() {
   return waitForText(/^(Send|Verify|Transfer refused)$/);
 }
 
-/** From Live Status to the diff, or the refusal, of the stored profile. */
-export async function openReview() {
+export async function chooseProfileToTransfer() {
   await pressButton('Transfer a profile');
   await pressRole('menuitem', PROFILE_NAME);
+}
+
+/** From Live Status to the diff, or the refusal, of the stored profile. */
+export async function openReview() {
+  await chooseProfileToTransfer();
   await waitForReview();
 }
 
@@ -76,23 +87,57 @@ export async function startAfterTransfer(options) {
   return app;
 }
 
-/** From a screen that Live Status opened to the tab `tabName`. */
-export async function leaveForTab(tabName) {
-  await pressButton('Back');
-  await pressButton('Back');
-  await openTab(tabName);
+/** `faultType` holds from the second parameter write until the result shows. */
+export async function startAfterFailedTransfer(faultType) {
+  const app = await startInReview();
+  const unsubscribe = app.board.onParameterWrite(() =>
+    app.board.setFault(faultType),
+  );
+  await confirmAndSend();
+  await waitForText('Failed');
+  unsubscribe();
+  app.board.setFault(null);
+  return app;
 }
 
-export async function startInLibrary(profiles = [buildProfile()]) {
-  const app = await startApp({ profiles });
+/** Goes back until the tab bar shows, and opens `tabName`. */
+export async function leaveForTab(tabName) {
+  if (screen.queryByRole('tab', { name: tabName })) {
+    await openTab(tabName);
+    return;
+  }
+  const backButton = getButton('Back');
+  await pressButton('Back');
+  expect(backButton).not.toBeOnTheScreen();
+  await leaveForTab(tabName);
+}
+
+export async function startInLibrary(options) {
+  const app = await startApp({ profiles: [buildProfile()], ...options });
   await openTab('Profiles');
   return app;
 }
 
-export async function startInEditor() {
-  const app = await startInLibrary();
+export async function startInEditor(options) {
+  const app = await startInLibrary(options);
   await pressButton(PROFILE_NAME);
   return app;
+}
+
+export async function startInConnectedEditor() {
+  const app = await startConnected();
+  await leaveForTab('Profiles');
+  await pressButton(PROFILE_NAME);
+  return app;
+}
+
+/** Fills the fields that the template of a new profile leaves empty. */
+export async function fillRequiredFields(name) {
+  await typeText('Name', name);
+  await typeText('Capacity', '100');
+  await typeText('Charge over-current', '50');
+  await typeText('Discharge over-current', '100');
+  await typeText('Short circuit', '500');
 }
 
 export async function chooseProfileAction(actionName) {
@@ -105,8 +150,27 @@ export function importFile(app, content) {
   return pressButton('Import');
 }
 
-export async function submitPasscode(passcode) {
-  await waitForText('This device is locked');
-  await typeText('Passcode', passcode);
-  await pressButton('Unlock');
+export async function deleteProfile() {
+  await chooseProfileAction('Delete');
+  await pressButton('Delete');
+}
+
+export async function readConfig() {
+  await pressButton('Read Config');
+  await waitForText(/^Read from /);
+}
+
+/** Opens the only transfer log of `board`. */
+export async function openLog(board) {
+  await leaveForTab('Transfers');
+  await pressButton(board.name);
+}
+
+export async function shareRecord() {
+  await pressButton('Share commissioning record');
+  await pressButton('Share PDF');
+}
+
+export function setForeground(app, isForeground) {
+  return simulateEvent(() => app.appState.setForeground(isForeground));
 }

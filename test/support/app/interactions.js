@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 const FRAME_DURATION_MS = 16;
 const WAIT_STEP_MS = 500;
@@ -23,32 +24,48 @@ export async function simulateEvent(emitEvent) {
   await flushUpdates();
 }
 
-async function advanceUntil(isDone) {
+export async function waitForText(text) {
   const deadlineMs = Date.now() + WAIT_TIMEOUT_MS;
-  while (!isDone() && Date.now() < deadlineMs) {
+  while (!screen.queryByText(text) && Date.now() < deadlineMs) {
     await advanceTime(WAIT_STEP_MS);
   }
+  return screen.getByText(text);
 }
 
-export async function waitForText(text) {
-  await advanceUntil(() => screen.queryByText(text));
-  return screen.getByText(text);
+/** The visible texts that match `pattern`, from top to bottom. */
+export function listTexts(pattern) {
+  return screen.getAllByText(pattern).map(({ children }) => children.join(''));
+}
+
+/** The row or tile that a screen reader announces together with `text`. */
+export function getAccessibleGroup(text) {
+  let element = screen.getByText(text);
+  while (element.type !== 'View' || !element.props.accessible) {
+    element = element.parent;
+  }
+  return element;
 }
 
 export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
-export function pressElement(element) {
-  return simulateEvent(() => fireEvent.press(element));
-}
-
 export function pressRole(role, name) {
-  return pressElement(screen.getByRole(role, { name }));
+  const element = screen.getByRole(role, { name });
+  return simulateEvent(() => fireEvent.press(element));
 }
 
 export function pressButton(name) {
   return pressRole('button', name);
+}
+
+/** Both taps arrive before React renders the first. */
+export function doubleTapButton(name) {
+  const button = getButton(name);
+  return simulateEvent(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
 }
 
 export function openTab(name) {
@@ -66,6 +83,30 @@ export function typeText(label, text) {
     fireEvent(field, 'focus');
     fireEvent.changeText(field, text);
   });
+}
+
+/** Jest has no layout, so this reports a viewport that holds the whole list. */
+export async function scrollToListEnd() {
+  const list = screen
+    .UNSAFE_getAllByType(FlatList)
+    .at(-1)
+    .findByType('RCTScrollView');
+  const size = { width: 390, height: 4000 };
+  fireEvent(list, 'layout', { nativeEvent: { layout: size } });
+  fireEvent(list, 'contentSizeChange', size.width, size.height);
+  // The list renders a page of rows in batches, one per update.
+  for (let batchIndex = 0; batchIndex < 3; batchIndex += 1) {
+    await advanceTime(WAIT_STEP_MS);
+  }
+  await simulateEvent(() =>
+    fireEvent.scroll(list, {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 0 },
+        contentSize: size,
+        layoutMeasurement: size,
+      },
+    }),
+  );
 }
 
 /** The event of the native stack for an iOS back swipe on a guarded screen. */
