@@ -45,7 +45,7 @@ export function createConnection(ble, deviceRecord, callbacks) {
   async function closeLink() {
     const lastWritePromise = session?.prepareDisconnect();
     releaseResources(
-      session ? ErrorCode.CONNECTION_LOST : ErrorCode.CONNECTION_CANCELLED,
+      ErrorCode.CONNECTION_CANCELLED,
       'The app closed the connection',
     );
     if (lastWritePromise) {

@@ -1,4 +1,5 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import {
   adaptNavigationTheme,
   configureFonts,
@@ -45,8 +46,30 @@ const fonts = configureFonts({
   ),
 });
 
-const materialLight = { ...MD3LightTheme, fonts, colors: lightColors };
-const materialDark = { ...MD3DarkTheme, fonts, colors: darkColors };
+function createStyleSheet(tokens, createStyle) {
+  return StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(tokens).map(([name, token]) => [name, createStyle(token)]),
+    ),
+  );
+}
+
+// Text is the most frequent element, so its styles are created once.
+function createPaperTheme(baseTheme, colors) {
+  return {
+    ...baseTheme,
+    fonts,
+    colors,
+    fontStyles: createStyleSheet(fonts, font => ({ ...font })),
+    textColorStyles: createStyleSheet(
+      { ...colors, elevation: undefined },
+      color => ({ color }),
+    ),
+  };
+}
+
+const materialLight = createPaperTheme(MD3LightTheme, lightColors);
+const materialDark = createPaperTheme(MD3DarkTheme, darkColors);
 const navigationThemes = adaptNavigationTheme({
   reactNavigationLight: DefaultTheme,
   reactNavigationDark: DarkTheme,

@@ -6,7 +6,11 @@ import {
   createFieldText,
   createFormValues,
 } from '../domain/profile/profileForm';
-import { castProfile, profileSchema } from '../domain/profile/profileSchema';
+import {
+  castProfile,
+  profileSchema,
+  validateProfile,
+} from '../domain/profile/profileSchema';
 import { getProfileWarnings } from '../domain/profile/profileWarnings';
 import {
   createTemplateParams,
@@ -22,49 +26,48 @@ function flattenFields({ params, ...fields }) {
   return { ...fields, ...params };
 }
 
-/** While `isEnabled`, values that still equal the template's follow the template. */
+/** While `isEnabled`, values that the user has not edited follow the template. */
 function useTemplateTracking(
   isEnabled,
   { chemistry, cellCount, params },
   setParams,
 ) {
-  const appliedTemplate = useRef(NEW_PROFILE.params);
+  const uneditedParams = useRef(NEW_PROFILE.params);
   useEffect(() => {
     if (!isEnabled || !isValidCellCount(cellCount)) {
       return;
     }
-    const previous = appliedTemplate.current;
-    appliedTemplate.current = createTemplateParams(chemistry, cellCount);
-    const changes = Object.entries(appliedTemplate.current).filter(
-      ([key, value]) =>
-        value !== previous[key] && params[key] === previous[key],
+    const previous = uneditedParams.current;
+    const uneditedEntries = Object.entries(
+      createTemplateParams(chemistry, cellCount),
+    ).filter(([key]) => params[key] === previous[key]);
+    uneditedParams.current = Object.fromEntries(uneditedEntries);
+    setParams(
+      Object.fromEntries(
+        uneditedEntries.filter(([key, value]) => value !== previous[key]),
+      ),
     );
-    setParams(Object.fromEntries(changes));
   }, [isEnabled, chemistry, cellCount, params, setParams]);
 }
 
 /** The editor's form for `profile`, or for a new profile if it is undefined. */
 export function useProfileForm(profile) {
-  const {
-    control,
-    formState,
-    getValues,
-    handleSubmit,
-    reset,
-    setValue,
-    trigger,
-  } = useForm({
-    defaultValues: createFormValues(profile ?? NEW_PROFILE),
-    context: { takenNameKeys: useTakenNameKeys(profile?.id) },
-    resolver,
-  });
+  const takenNameKeys = useTakenNameKeys(profile?.id);
+  const { control, formState, getValues, handleSubmit, reset, setValue } =
+    useForm({
+      defaultValues: createFormValues(profile ?? NEW_PROFILE),
+      context: { takenNameKeys },
+      reValidateMode: 'onSubmit',
+      resolver,
+    });
   const values = useWatch({ control });
   const draft = useMemo(() => castProfile(values), [values]);
 
   // A change can make another field invalid, so the whole form is validated.
-  useEffect(() => {
-    trigger();
-  }, [values, trigger]);
+  const errors = useMemo(
+    () => validateProfile(values, { takenNameKeys }),
+    [values, takenNameKeys],
+  );
 
   const setParams = useCallback(
     params => {
@@ -78,7 +81,11 @@ export function useProfileForm(profile) {
   );
   useTemplateTracking(profile === undefined, draft, setParams);
 
-  const errors = flattenFields(formState.errors);
+  const setChemistry = useCallback(
+    chemistry => setValue('chemistry', chemistry, { shouldDirty: true }),
+    [setValue],
+  );
+
   const touchedFields = flattenFields(formState.touchedFields);
   const dirtyFields = flattenFields(formState.dirtyFields);
   const suggestions = suggestMissingParams(draft);
@@ -90,7 +97,7 @@ export function useProfileForm(profile) {
       flattenFields(values)[key] === '' &&
       !touchedFields[key] &&
       !dirtyFields[key];
-    return isPristineBlank ? undefined : errors[key]?.message;
+    return isPristineBlank ? undefined : errors[key];
   }
 
   return {
@@ -102,8 +109,7 @@ export function useProfileForm(profile) {
     isDirty: formState.isDirty,
     suggestedKeys: Object.keys(suggestions),
     fillEmptyFields: () => setParams(suggestions),
-    setChemistry: chemistry =>
-      setValue('chemistry', chemistry, { shouldDirty: true }),
+    setChemistry,
     markSaved: () => reset(getValues()),
     handleSubmit,
   };

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 // A section becomes active once its top is this close to the top of the view.
 const ACTIVATION_DISTANCE = 120;
@@ -21,6 +21,10 @@ export function useSectionScroll(sectionIds) {
     setActiveId(reachedId ?? sectionIds[0]);
   }
 
+  const scrollToSection = useCallback(id => {
+    scrollRef.current.scrollTo({ y: offsetsById.current[id] - SCROLL_MARGIN });
+  }, []);
+
   return {
     scrollRef,
     activeId,
@@ -28,10 +32,6 @@ export function useSectionScroll(sectionIds) {
     setSectionOffset(id, offset) {
       offsetsById.current[id] = offset;
     },
-    scrollToSection(id) {
-      scrollRef.current.scrollTo({
-        y: offsetsById.current[id] - SCROLL_MARGIN,
-      });
-    },
+    scrollToSection,
   };
 }

@@ -5,6 +5,7 @@ import {
   JbdRegister,
   PROFILE_NAME,
   advanceTime,
+  countCellBars,
   chooseProfileAction,
   completeTransfer,
   deleteProfile,
@@ -90,7 +91,7 @@ test('5. Live status', async () => {
     /82 %/,
   );
   expect(screen.getByText('53.1 V')).toBeOnTheScreen();
-  expect(screen.getAllByTestId('cell-bar')).toHaveLength(16);
+  expect(countCellBars()).toBe(16);
 });
 
 test('6. Stale banner', async () => {

@@ -7,6 +7,7 @@ import {
 import { lightColors } from '../../src/config/colors';
 import {
   advanceTime,
+  countCellBars,
   getAccessibleGroup,
   getButton,
   pressButton,
@@ -74,7 +75,7 @@ describe('readings', () => {
   test.each([1, 32])('a pack of %d has a bar per cell', async cellCount => {
     await startWithPack({ cellCount });
 
-    expect(screen.getAllByTestId('cell-bar')).toHaveLength(cellCount);
+    expect(countCellBars()).toBe(cellCount);
   });
 
   test('the model follows the first reading', async () => {
@@ -151,6 +152,18 @@ describe('staleness', () => {
       expect(await countStaleSamples(20000)).toBe(0);
     },
   );
+
+  test('an unanswered probe just before a poll shows no stale banner', async () => {
+    await startConnected({
+      board: createJbdBoard({ answersChipType: false }),
+      settings: { pollIntervalS: 5 },
+    });
+    await advanceTime(4000);
+
+    await pressButton('Diagnostics');
+
+    expect(await countStaleSamples(4000)).toBe(0);
+  });
 
   test('a transfer leaves no stale banner', async () => {
     await startAfterTransfer();

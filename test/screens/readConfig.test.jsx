@@ -92,3 +92,12 @@ test('a failed read shows the cause and saves nothing', async () => {
   expect(await waitForText(/^Device did not respond/)).toBeOnTheScreen();
   expect(await app.profileRepository.listAll()).toEqual([]);
 });
+
+test('Disconnect during the read is reported as cancelled, not as a lost link', async () => {
+  await startConnected({ profiles: [] });
+  await pressButton('Read Config');
+
+  await pressButton('Disconnect');
+
+  expect(await waitForText(/^Connection cancelled/)).toBeOnTheScreen();
+});

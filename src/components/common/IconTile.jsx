@@ -1,10 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ThemedIcon } from './ThemedIcon';
 import { Typography } from './Typography';
 
 /** A rounded tile with an `icon` or a short `text`, tinted by `tone`. */
-export function IconTile({ icon, text, tone = 'primary', size = 44 }) {
+export const IconTile = memo(function IconTileView({
+  icon,
+  text,
+  tone = 'primary',
+  size = 44,
+}) {
   const { colors } = useTheme();
   const tileStyle = {
     width: size,
@@ -23,7 +29,7 @@ export function IconTile({ icon, text, tone = 'primary', size = 44 }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

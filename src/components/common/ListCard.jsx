@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable, StyleSheet } from 'react-native';
+import { Pressable as GesturePressable } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
 import { CardContent } from './CardContent';
 import { Panel } from './Panel';
@@ -17,10 +17,11 @@ export function ListCard({
   ...contentProps
 }) {
   const { colors } = useTheme();
+  const PressTarget = onLongPress ? GesturePressable : Pressable;
   return (
     <Panel style={styles.card}>
-      <Pressable
-        accessibilityRole={isChecked === undefined ? 'button' : 'checkbox'}
+      <PressTarget
+        role={isChecked === undefined ? 'button' : 'checkbox'}
         aria-checked={isChecked}
         onPress={onPress}
         onLongPress={onLongPress}
@@ -34,7 +35,7 @@ export function ListCard({
           hasAction={Boolean(action)}
           {...contentProps}
         />
-      </Pressable>
+      </PressTarget>
       {action}
     </Panel>
   );

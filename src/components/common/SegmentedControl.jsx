@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../config/theme';
@@ -5,7 +6,7 @@ import { Panel } from './Panel';
 import { Typography } from './Typography';
 
 /** A single choice among `options`, each `{value, label}`. */
-export function SegmentedControl({
+export const SegmentedControl = memo(function SegmentedControlView({
   label,
   options,
   value,
@@ -45,7 +46,7 @@ export function SegmentedControl({
       })}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: CONTROL_RADIUS, padding: 0 },

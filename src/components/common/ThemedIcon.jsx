@@ -1,6 +1,11 @@
+import { memo } from 'react';
 import { Icon, useTheme } from 'react-native-paper';
 
-export function ThemedIcon({ icon, color = 'primary', size = 22 }) {
+export const ThemedIcon = memo(function ThemedIconView({
+  icon,
+  color = 'primary',
+  size = 22,
+}) {
   const { colors } = useTheme();
   return (
     <Icon
@@ -10,4 +15,4 @@ export function ThemedIcon({ icon, color = 'primary', size = 22 }) {
       allowFontScaling={false}
     />
   );
-}
+});

@@ -1,10 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../config/theme';
 import { Caption } from './Caption';
 import { Typography } from './Typography';
 
 /** A label with an optional caption, and a `value` text or custom children. */
-export function ValueRow({ leading, label, caption, value, children }) {
+export const ValueRow = memo(function ValueRowView({
+  leading,
+  label,
+  caption,
+  value,
+  children,
+}) {
   return (
     <View accessible style={styles.row}>
       {leading}
@@ -21,7 +28,7 @@ export function ValueRow({ leading, label, caption, value, children }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,3 +1,4 @@
+import { useFreshness } from '../../hooks/useReadings';
 import { formatAge } from '../../utils/formatDate';
 import { formatShortId, getDeviceName } from '../../utils/formatDevice';
 import { IconAction } from '../common/IconAction';
@@ -23,10 +24,11 @@ export function DeviceCard({
 }) {
   const { id, maker, rssi, lastSeenAt, isKnown } = device;
   const name = getDeviceName(device);
+  const linkState = useFreshness() === 'stale' ? 'not replying' : 'live';
   const details = [
     maker,
     formatShortId(id),
-    isConnected ? 'live' : formatAge(lastSeenAt, nowMs),
+    isConnected ? linkState : formatAge(lastSeenAt, nowMs),
   ];
   return (
     <ListCard

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useDeviceName } from '../../hooks/useDevices';
 import { Notice } from '../common/Notice';
 
 /** Says where the values of a new or freshly read profile come from. */
-export function OriginNotice({ profile }) {
+export const OriginNotice = memo(function OriginNoticeView({ profile }) {
   const deviceName = useDeviceName(profile?.sourceDeviceId);
   if (!profile) {
     return (
@@ -20,4 +21,4 @@ export function OriginNotice({ profile }) {
       body={`The chemistry, ${profile.chemistry}, is inferred from the over-voltage limit. Check it against the cells’ label.`}
     />
   ) : null;
-}
+});

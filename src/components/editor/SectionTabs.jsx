@@ -1,28 +1,23 @@
-import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { TouchableRipple, useTheme } from 'react-native-paper';
-import {
-  MAX_CONTENT_WIDTH,
-  MIN_TOUCH_SIZE,
-  SCREEN_PADDING,
-} from '../../config/theme';
+import { useCallback, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../config/theme';
 import { GROUPS } from '../../domain/parameters';
-import { ThemedIcon } from '../common/ThemedIcon';
-import { Typography } from '../common/Typography';
+import { SectionTab } from './SectionTab';
 
 // Keeps part of the previous tab in view.
-const SCROLL_LEAD = 80;
+const SCROLL_LEAD = 100;
 
 /** Jumps to a section, and marks the sections that show an error. */
 export function SectionTabs({ activeId, invalidIds, onSelect }) {
-  const { colors } = useTheme();
   const scrollRef = useRef(null);
   const offsetsById = useRef({});
+  const setOffset = useCallback((id, offset) => {
+    offsetsById.current[id] = offset;
+  }, []);
 
   useEffect(() => {
-    scrollRef.current.scrollTo({
-      x: Math.max(0, (offsetsById.current[activeId] ?? 0) - SCROLL_LEAD),
-    });
+    const offset = offsetsById.current[activeId] ?? 0;
+    scrollRef.current.scrollTo({ x: Math.max(0, offset - SCROLL_LEAD) });
   }, [activeId]);
 
   return (
@@ -34,45 +29,16 @@ export function SectionTabs({ activeId, invalidIds, onSelect }) {
       style={styles.bar}
       contentContainerStyle={styles.tabs}
     >
-      {GROUPS.map(({ id, label }) => {
-        const isActive = id === activeId;
-        const isInvalid = invalidIds.includes(id);
-        return (
-          <TouchableRipple
-            key={id}
-            borderless
-            role="tab"
-            aria-label={isInvalid ? `${label}, needs attention` : label}
-            aria-selected={isActive}
-            onPress={() => onSelect(id)}
-            onLayout={event => {
-              offsetsById.current[id] = event.nativeEvent.layout.x;
-            }}
-            style={styles.tab}
-          >
-            <View
-              style={[
-                styles.chip,
-                { backgroundColor: isActive ? colors.primary : colors.card },
-              ]}
-            >
-              <Typography
-                variant="labelMedium"
-                color={isActive ? 'onPrimary' : 'primary'}
-              >
-                {label}
-              </Typography>
-              {isInvalid && (
-                <ThemedIcon
-                  icon="alert-circle"
-                  color={isActive ? 'errorContainer' : 'error'}
-                  size={16}
-                />
-              )}
-            </View>
-          </TouchableRipple>
-        );
-      })}
+      {GROUPS.map(group => (
+        <SectionTab
+          key={group.id}
+          group={group}
+          isActive={group.id === activeId}
+          isInvalid={invalidIds.includes(group.id)}
+          onSelect={onSelect}
+          onOffset={setOffset}
+        />
+      ))}
     </ScrollView>
   );
 }
@@ -86,13 +52,4 @@ const styles = StyleSheet.create({
     flexShrink: 0,
   },
   tabs: { gap: 8, paddingHorizontal: SCREEN_PADDING },
-  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: 8 },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    borderRadius: 8,
-    paddingHorizontal: 12,
-    paddingVertical: 7,
-  },
 });

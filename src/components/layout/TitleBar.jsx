@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../common/Caption';
@@ -5,7 +6,12 @@ import { IconAction } from '../common/IconAction';
 import { Typography } from '../common/Typography';
 
 /** Back button and titles; `children` are actions at the end. */
-export function TitleBar({ title, subtitle, isBranded = false, children }) {
+export const TitleBar = memo(function TitleBarView({
+  title,
+  subtitle,
+  isBranded = false,
+  children,
+}) {
   const navigation = useNavigation();
   const color = isBranded ? 'onHeader' : 'text';
   return (
@@ -39,7 +45,7 @@ export function TitleBar({ title, subtitle, isBranded = false, children }) {
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,6 +1,7 @@
+import { groups } from 'd3-array';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Svg, { G, Line, Rect } from 'react-native-svg';
+import Svg, { G, Line, Path } from 'react-native-svg';
 import { formatCount } from '../../domain/formatValue';
 import { layOutCellBars } from '../../domain/status/cellChart';
 import { usePanelWidth } from '../../hooks/usePanelWidth';
@@ -12,7 +13,19 @@ const PLOT_TOP = 8;
 const LABEL_ROW_HEIGHT = 22;
 const MIN_LABEL_WIDTH = 17;
 
-/** One bar per cell, showing its deviation from the average. */
+// A stroke of twice this width rounds the corners, so each bar is inset by it.
+const CORNER_RADIUS = 1;
+
+function createBarPath({ x, y, width, height }) {
+  const innerWidth = width - 2 * CORNER_RADIUS;
+  const innerHeight = height - 2 * CORNER_RADIUS;
+  return `M${x + CORNER_RADIUS} ${y + CORNER_RADIUS}h${innerWidth}v${innerHeight}h${-innerWidth}z`;
+}
+
+/**
+ * One bar per cell, showing its deviation from the average. The bars of one
+ * colour are one path, so that a reading updates one element and not 32.
+ */
 export function CellChart({ cellVoltagesV, ratings }) {
   const { colors } = useTheme();
   const width = usePanelWidth();
@@ -21,6 +34,10 @@ export function CellChart({ cellVoltagesV, ratings }) {
     cellVoltagesV,
     plotWidth,
     PLOT_HEIGHT,
+  );
+  const barsByColor = groups(
+    bars,
+    (bar, index) => colors[ratings[index] ?? 'chartSeries'],
   );
   const labelStep = Math.ceil((bars.length * MIN_LABEL_WIDTH) / plotWidth);
   return (
@@ -44,13 +61,15 @@ export function CellChart({ cellVoltagesV, ratings }) {
             y2={PLOT_HEIGHT / 2}
             stroke={colors.divider}
           />
-          {bars.map(({ cellNumber, ...bar }, index) => (
-            <Rect
-              key={cellNumber}
-              testID="cell-bar"
-              {...bar}
-              rx={2}
-              fill={colors[ratings[index] ?? 'chartSeries']}
+          {barsByColor.map(([color, colorBars]) => (
+            <Path
+              key={color}
+              testID="cell-bars"
+              d={colorBars.map(createBarPath).join('')}
+              fill={color}
+              stroke={color}
+              strokeWidth={2 * CORNER_RADIUS}
+              strokeLinejoin="round"
             />
           ))}
           {bars

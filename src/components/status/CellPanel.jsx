@@ -1,17 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../domain/formatValue';
 import { rateCells } from '../../domain/status/cellChart';
 import { summarizeCells } from '../../domain/status/statusSummary';
-import { usePanelWidth } from '../../hooks/usePanelWidth';
 import { Caption } from '../common/Caption';
 import { Measurement } from '../common/Measurement';
 import { Panel } from '../common/Panel';
 import { Typography } from '../common/Typography';
 import { CellChart } from './CellChart';
-import { CellVoltage } from './CellVoltage';
-
-const COLUMN_COUNTS = [8, 4, 2];
-const MIN_COLUMN_WIDTH = 60;
+import { CellTable } from './CellTable';
 
 function formatCell({ cellNumber, voltageV }) {
   return `${formatNumber(voltageV, 3)}\u00a0V\u00a0(${cellNumber})`;
@@ -24,9 +20,6 @@ export function CellPanel({ status }) {
   const deltaColor = ['error', 'warning'].find(rating =>
     ratings.includes(rating),
   );
-  const maxColumnCount =
-    usePanelWidth() / (MIN_COLUMN_WIDTH * useWindowDimensions().fontScale);
-  const columnCount = COLUMN_COUNTS.find(count => count <= maxColumnCount) ?? 1;
 
   return (
     <Panel style={styles.panel}>
@@ -43,17 +36,7 @@ export function CellPanel({ status }) {
         </View>
       </View>
       <CellChart cellVoltagesV={cellVoltagesV} ratings={ratings} />
-      <View style={styles.grid}>
-        {cellVoltagesV.map((voltageV, index) => (
-          <CellVoltage
-            key={index}
-            cellNumber={index + 1}
-            voltageV={voltageV}
-            rating={ratings[index]}
-            width={`${100 / columnCount}%`}
-          />
-        ))}
-      </View>
+      <CellTable cellVoltagesV={cellVoltagesV} ratings={ratings} />
     </Panel>
   );
 }
@@ -63,5 +46,4 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-end', gap: 12 },
   titles: { flex: 1, gap: 2 },
   delta: { alignItems: 'flex-end' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });

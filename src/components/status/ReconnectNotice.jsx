@@ -1,3 +1,4 @@
+import { ErrorCode } from '../../domain/errors';
 import { useConnection } from '../../hooks/useConnection';
 import { describeError } from '../../utils/errorMessages';
 import { Notice } from '../common/Notice';
@@ -15,11 +16,11 @@ export function ReconnectNotice() {
     );
   }
   return (
-    error && (
+    phase === 'disconnected' && (
       <Notice
         tone="error"
         icon="bluetooth-off"
-        {...describeError(error)}
+        {...describeError(error ?? { code: ErrorCode.CONNECTION_CANCELLED })}
         actions={[{ label: 'Reconnect', icon: 'refresh', onPress: reconnect }]}
       />
     )

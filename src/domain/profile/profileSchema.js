@@ -132,9 +132,9 @@ export function castProfile(input) {
 }
 
 /** Returns the first error message of each invalid field, by field key. */
-export function validateProfile(profile) {
+export function validateProfile(profile, context) {
   try {
-    profileSchema.validateSync(profile, { abortEarly: false });
+    profileSchema.validateSync(profile, { abortEarly: false, context });
     return {};
   } catch (error) {
     if (!ValidationError.isError(error)) {

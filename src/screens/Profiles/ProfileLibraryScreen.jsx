@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { StateMessage } from '../../components/common/StateMessage';
 import { CardList } from '../../components/layout/CardList';
@@ -21,6 +21,9 @@ export function ProfileLibraryScreen({ navigation }) {
     profile => navigation.navigate('ProfileEditor', { profileId: profile?.id }),
     [navigation],
   );
+
+  // A search would hide a profile that has just been added.
+  useEffect(() => setSearchText(''), [totalCount]);
 
   function confirmDeletion() {
     actions.deleteProfile(profileToDelete);

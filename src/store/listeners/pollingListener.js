@@ -1,5 +1,8 @@
 import { startStatusPolling } from '../../services/statusPolling';
-import { selectIsConnected } from '../slices/connectionSlice';
+import {
+  announceSettingsRead,
+  selectIsConnected,
+} from '../slices/connectionSlice';
 import { addReading, setFreshness } from '../slices/readingsSlice';
 
 // Leaves a healthy board 500 ms to reply before its last reading goes stale.
@@ -20,7 +23,9 @@ export function addPollingListener(listeners) {
   let stopPolling = null;
 
   listeners.startListening({
+    // A settings read can delay a poll by over 500 ms, so a poll goes ahead of it.
     predicate: (action, state, previousState) =>
+      announceSettingsRead.match(action) ||
       selectPollPeriodMs(state) !== selectPollPeriodMs(previousState),
     effect(action, { dispatch, getState, extra }) {
       stopPolling?.();

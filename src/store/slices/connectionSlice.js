@@ -1,4 +1,9 @@
-import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSelector,
+  createSlice,
+  nanoid,
+} from '@reduxjs/toolkit';
 import { CodedError, ErrorCode } from '../../domain/errors';
 import { createThunk } from '../createThunk';
 import { saveIdentity, selectKnownDevice } from './devicesSlice';
@@ -50,10 +55,15 @@ export const submitPasscode =
     passcodePrompt.submitPasscode(passcode);
   };
 
+export const announceSettingsRead = createAction(
+  'connection/announceSettingsRead',
+);
+
 /** Some boards disclose their serial number only with their settings. */
 export const readDeviceSettings =
   () =>
   async (dispatch, getState, { link }) => {
+    dispatch(announceSettingsRead());
     const deviceSettings = await link.readParams();
     const { serialNumber } = deviceSettings;
     dispatch(saveIdentity(getState().connection.device.id, { serialNumber }));

@@ -118,3 +118,10 @@ export function swipeBack() {
     }),
   );
 }
+
+/** Each bar is one closed subpath. */
+export function countCellBars() {
+  return screen
+    .getAllByTestId('cell-bars')
+    .flatMap(path => path.props.d.match(/z/g)).length;
+}
