@@ -1,19 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../domain/formatValue';
+import { GROUPS } from '../../domain/parameters';
+import { getFieldGroup } from '../../domain/profile/profileFields';
 import { useConnection } from '../../hooks/useConnection';
 import { ActionButton } from '../common/ActionButton';
 import { Caption } from '../common/Caption';
 import { PageFooter } from '../layout/PageFooter';
+import { useEditor } from './EditorProvider';
 
-export function EditorFooter({
-  errorCount,
-  isCompact,
-  onShowError,
-  onTransfer,
-  onSave,
-}) {
+export function EditorFooter({ isCompact, onShowSection }) {
+  const { form, saveAndClose, saveAndTransfer } = useEditor();
   const { isConnected } = useConnection();
+  const errorCount = form.invalidKeys.length;
   const isValid = errorCount === 0;
+
+  function showFirstError() {
+    const invalidIds = form.invalidKeys.map(getFieldGroup);
+    onShowSection(GROUPS.find(({ id }) => invalidIds.includes(id)).id);
+  }
+
   return (
     <PageFooter>
       {!isCompact && !isValid && (
@@ -22,7 +27,7 @@ export function EditorFooter({
           color="error"
           icon="alert-circle"
           label={`${formatCount(errorCount, 'value needs', 'values need')} attention`}
-          onPress={onShowError}
+          onPress={showFirstError}
           style={styles.errorButton}
         />
       )}
@@ -34,13 +39,13 @@ export function EditorFooter({
           variant="outlined"
           label="Transfer"
           disabled={!isValid || !isConnected}
-          onPress={onTransfer}
+          onPress={saveAndTransfer}
           style={styles.button}
         />
         <ActionButton
           label="Save"
           disabled={!isValid}
-          onPress={onSave}
+          onPress={saveAndClose}
           style={styles.button}
         />
       </View>

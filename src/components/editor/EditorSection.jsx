@@ -1,29 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { GROUP_ICONS } from '../../config/groupIcons';
-import { CHEMISTRY_NAMES } from '../../domain/chemistry';
 import {
-  getFieldGroup,
   MAX_NOTES_LENGTH,
   NUMBER_FIELDS,
 } from '../../domain/profile/profileFields';
 import { MAX_NAME_LENGTH } from '../../domain/profile/profileName';
-import { ActionButton } from '../common/ActionButton';
-import { FormField } from '../common/FormField';
 import { IconTile } from '../common/IconTile';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { Typography } from '../common/Typography';
+import { ChemistryField } from './ChemistryField';
+import { FillButton } from './FillButton';
 import { NumberField } from './NumberField';
+import { TextField } from './TextField';
 
-const CHEMISTRY_OPTIONS = CHEMISTRY_NAMES.map(name => ({
-  value: name,
-  label: name,
-}));
-
-export function EditorSection({ form, group, onLayout }) {
+export function EditorSection({ group, onLayout }) {
   const isPackSection = group.id === 'pack';
-  const canFill = form.suggestedKeys.some(
-    key => getFieldGroup(key) === group.id,
-  );
   return (
     <View style={styles.section} onLayout={onLayout}>
       <View style={styles.heading}>
@@ -33,43 +23,25 @@ export function EditorSection({ form, group, onLayout }) {
         </Typography>
       </View>
       {isPackSection && (
-        <>
-          <FormField
-            control={form.control}
-            name="name"
-            label="Name"
-            error={form.getVisibleError('name')}
-            hint={`1 to ${MAX_NAME_LENGTH} characters`}
-          />
-          <SegmentedControl
-            label="Chemistry"
-            options={CHEMISTRY_OPTIONS}
-            value={form.draft.chemistry}
-            onChange={form.setChemistry}
-          />
-        </>
+        <TextField
+          name="name"
+          label="Name"
+          hint={`1 to ${MAX_NAME_LENGTH} characters`}
+        />
       )}
+      {isPackSection && <ChemistryField />}
       {NUMBER_FIELDS.filter(field => field.group === group.id).map(field => (
-        <NumberField key={field.key} form={form} field={field} />
+        <NumberField key={field.key} field={field} />
       ))}
       {isPackSection && (
-        <FormField
+        <TextField
           multiline
-          control={form.control}
           name="notes"
           label="Notes"
-          error={form.getVisibleError('notes')}
           hint={`Optional · up to ${MAX_NOTES_LENGTH} characters`}
         />
       )}
-      {canFill && (
-        <ActionButton
-          variant="text"
-          icon="auto-fix"
-          label="Fill empty fields from the template"
-          onPress={form.fillEmptyFields}
-        />
-      )}
+      <FillButton groupId={group.id} />
     </View>
   );
 }

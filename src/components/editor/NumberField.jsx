@@ -7,6 +7,7 @@ import {
 } from '../../domain/profile/profileFields';
 import { useTempUnit } from '../../hooks/useSettings';
 import { FormField } from '../common/FormField';
+import { useEditor } from './EditorProvider';
 
 // The iOS number pads have no minus key, and Android's decimal pad is unsigned.
 const SIGNED_KEYBOARD =
@@ -33,7 +34,8 @@ function createHint(field, { draft, hasError, tempUnit }) {
   return hint[0].toUpperCase() + hint.slice(1);
 }
 
-export function NumberField({ form, field }) {
+export function NumberField({ field }) {
+  const { form } = useEditor();
   const tempUnit = useTempUnit();
   const error = form.getVisibleError(field.key);
   return (

@@ -1,9 +1,10 @@
-import { memo } from 'react';
 import { useDeviceName } from '../../hooks/useDevices';
+import { useProfile } from '../../hooks/useProfiles';
 import { Notice } from '../common/Notice';
 
 /** Says where the values of a new or freshly read profile come from. */
-export const OriginNotice = memo(function OriginNoticeView({ profile }) {
+export function OriginNotice({ profileId }) {
+  const profile = useProfile(profileId);
   const deviceName = useDeviceName(profile?.sourceDeviceId);
   if (!profile) {
     return (
@@ -21,4 +22,4 @@ export const OriginNotice = memo(function OriginNoticeView({ profile }) {
       body={`The chemistry, ${profile.chemistry}, is inferred from the over-voltage limit. Check it against the cells’ label.`}
     />
   ) : null;
-});
+}

@@ -2,13 +2,19 @@ import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../config/theme';
 import { GROUPS } from '../../domain/parameters';
+import { getFieldGroup } from '../../domain/profile/profileFields';
+import { useEditor } from './EditorProvider';
 import { SectionTab } from './SectionTab';
 
 // Keeps part of the previous tab in view.
 const SCROLL_LEAD = 100;
 
 /** Jumps to a section, and marks the sections that show an error. */
-export function SectionTabs({ activeId, invalidIds, onSelect }) {
+export function SectionTabs({ activeId, onSelect }) {
+  const { form } = useEditor();
+  const invalidIds = form.invalidKeys
+    .filter(form.getVisibleError)
+    .map(getFieldGroup);
   const scrollRef = useRef(null);
   const offsetsById = useRef({});
   const setOffset = useCallback((id, offset) => {

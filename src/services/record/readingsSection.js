@@ -8,7 +8,7 @@ import { renderFields } from './recordParts';
 
 const AXIS_WIDTH = 40;
 const PLOT_WIDTH = 660;
-const PLOT_HEIGHT = 44;
+const PLOT_HEIGHT = 70;
 const PLOT_TOP = 6;
 const LABELS_HEIGHT = 26;
 const MAX_CELLS_AT_FULL_FONT_SIZE = 24;

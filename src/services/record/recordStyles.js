@@ -9,7 +9,7 @@ export const RECORD_STYLES = markup`
   header { display: flex; align-items: center; justify-content: space-between; gap: 16pt; padding: 12pt 16pt; border-radius: 8pt; background: ${colors.header}; color: ${colors.onHeader}; }
   header p { margin: 0; color: ${colors.headerSecondaryText}; }
   h1 { margin: 1pt 0; font-size: 18pt; line-height: 1.2; overflow-wrap: anywhere; }
-  h2 { margin: 10pt 0 3pt; color: ${colors.primary}; font-size: 10pt; page-break-after: avoid; }
+  h2 { margin: 12pt 0 4pt; color: ${colors.primary}; font-size: 10pt; page-break-after: avoid; }
   .overline { font-size: 7.5pt; font-weight: 700; letter-spacing: 1.2pt; text-transform: uppercase; }
   .verdict { padding: 5pt 12pt; border-radius: 14pt; background: ${colors.headerAccent}; color: ${colors.onHeaderAccent}; font-size: 10pt; font-weight: 700; white-space: nowrap; }
   .verdict.failed { background: ${colors.headerError}; }
