@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { ErrorCode } from '../../domain/errors';
 import { describeError } from '../../utils/errorMessages';
 import { getDeviceName } from '../../utils/formatDevice';
 import { DialogFrame } from '../common/DialogFrame';
@@ -13,14 +14,15 @@ export function ConnectionDialog({ attempt }) {
   }
   if (error) {
     const { title, body } = describeError(error);
+    const retryActions =
+      error.code === ErrorCode.UNSUPPORTED_DEVICE
+        ? []
+        : [{ label: 'Try again', onPress: () => connect(device) }];
     return (
       <DialogFrame
         title={title}
         onDismiss={cancel}
-        actions={[
-          { label: 'Close', onPress: cancel },
-          { label: 'Try again', onPress: () => connect(device) },
-        ]}
+        actions={[{ label: 'Close', onPress: cancel }, ...retryActions]}
       >
         <Typography color="secondaryText">{body}</Typography>
       </DialogFrame>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isRestorable } from '../../domain/transfer/transferLog';
 import { useBatch } from '../../hooks/useBatch';
 import { ActionButton } from '../common/ActionButton';
 
@@ -9,11 +10,21 @@ export function ResultActions({ transfer }) {
 
   if (log.state !== 'success') {
     return (
-      <ActionButton
-        icon="refresh"
-        label={isConnected ? 'Review and re-send' : 'Reconnect and re-send'}
-        onPress={transfer.reviewAgain}
-      />
+      <>
+        <ActionButton
+          icon="refresh"
+          label={isConnected ? 'Review and re-send' : 'Reconnect and re-send'}
+          onPress={transfer.reviewAgain}
+        />
+        {isRestorable(log) && (
+          <ActionButton
+            variant="outlined"
+            icon="backup-restore"
+            label="Restore previous settings"
+            onPress={transfer.reviewRestore}
+          />
+        )}
+      </>
     );
   }
   const logIds = batch.logIds.includes(log.id) ? batch.logIds : [log.id];

@@ -28,7 +28,7 @@ export function TransferResult({ log, onRestore }) {
   return (
     <>
       <TransferOutcome log={log} summary={summarizeResult(log)} />
-      {isRestorable(log) && (
+      {log.state === 'success' && isRestorable(log) && (
         <ActionButton
           variant="text"
           icon="backup-restore"

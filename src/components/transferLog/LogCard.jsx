@@ -32,9 +32,7 @@ export function LogCard({ log, isChecked, onPress }) {
       tag={<Tag label={label} tone={tone} />}
       subtitle={`${sourceName}\n${formatDayAndTime(log.startedAt)} · ${formatCount(log.changedParams.length, 'change')}`}
       trailing={
-        isChecked === undefined ? undefined : (
-          <CheckboxIcon isChecked={isChecked} />
-        )
+        isChecked !== undefined && <CheckboxIcon isChecked={isChecked} />
       }
       isChecked={isChecked}
       onPress={onPress}

@@ -46,7 +46,7 @@ export function ProfileEditorScreen({ route }) {
               key={group.id}
               group={group}
               onLayout={event =>
-                sections.setSectionOffset(group.id, event.nativeEvent.layout.y)
+                sections.setSectionLayout(group.id, event.nativeEvent.layout)
               }
             />
           ))}
