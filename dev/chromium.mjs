@@ -33,11 +33,9 @@ function findExecutable() {
   return executablePath;
 }
 
-/** Launches the installed Chromium. `options` are Playwright's launch options. */
-export async function launchChromium({ args = [], ...options } = {}) {
+export async function launchChromium() {
   return chromium.launch({
     executablePath: findExecutable(),
-    args: [...OFFLINE_ARGUMENTS, ...args],
-    ...options,
+    args: OFFLINE_ARGUMENTS,
   });
 }

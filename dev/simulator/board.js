@@ -23,7 +23,7 @@ function appendToLog(log, entry) {
  *
  * `createFirmware(hardware)` supplies the protocol:
  * - `parseRequest(bytes)`: `{kind, register, isParameterWrite, ...}` or null
- * - `acceptRequest(request)`: false if the board does not hear the request
+ * - `acceptRequest(request)`: false if the board ignores the request
  * - `executeRequest(request, storeParameter)` and `refuseRequest(request)`: reply frames
  * - `getLimits()`: see `createPackModel`
  * - `underVoltageAlarmBit`

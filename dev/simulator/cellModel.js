@@ -4,10 +4,10 @@ import { CELL_VOLTAGES_BY_CHEMISTRY } from './packOptions';
 const CELL_RESISTANCE_MOHM = 0.8;
 const CELL_OFFSETS_MV = [1, -2, 3, 0, -3, 2, -5, 1, 4, -1, 0, 6, -2, 1, -4, -1];
 
-function getResistanceMohm({ cellResistancesMohm, weakCell }, index) {
+function getResistanceMohm({ weakCell }, index) {
   const factor =
     weakCell?.cellNumber === index + 1 ? weakCell.resistanceFactor : 1;
-  return (cellResistancesMohm?.[index] ?? CELL_RESISTANCE_MOHM) * factor;
+  return CELL_RESISTANCE_MOHM * factor;
 }
 
 function computeDeviationsMv(options, currentA) {

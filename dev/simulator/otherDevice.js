@@ -6,7 +6,5 @@ export function createOtherDevice({
   name = 'WH-1000XM4',
   ...options
 } = {}) {
-  const peripheral = createPeripheral({ id, name, ...options });
-  const { dropLink, setConnectable } = peripheral;
-  return { id, name, peripheral, dropLink, setConnectable };
+  return { id, name, peripheral: createPeripheral({ id, name, ...options }) };
 }

@@ -41,7 +41,6 @@ const DEFAULT_PACK_OPTIONS = {
   // Null means derived from the other options.
   packVoltageV: null,
   cellVoltagesV: null,
-  cellResistancesMohm: null,
   // {cellNumber, resistanceFactor}
   weakCell: null,
   // A load function of the ms since connecting; it replaces currentA.

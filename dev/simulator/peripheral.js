@@ -48,7 +48,7 @@ export function createPeripheral({
     createAdvertisement: () => ({
       id,
       name,
-      rssi: rssi === null ? null : Math.round(rssi + getNoise(RSSI_NOISE_DB)),
+      rssi: Math.round(rssi + getNoise(RSSI_NOISE_DB)),
       serviceUuids: serviceUuids.map(expandUuid),
       manufacturerData: manufacturerData && Uint8Array.from(manufacturerData),
     }),

@@ -1,15 +1,17 @@
-import { CodedError, ErrorCode } from '../../src/domain/errors';
+import {
+  CodedError,
+  ERROR_CODES_BY_RADIO_STATE,
+  ErrorCode,
+} from '../../src/domain/errors';
 import { createEmitter } from './emitter';
 import { createSimulatedConnection } from './simulatedConnection';
 
 const FIRST_ADVERTISEMENT_MS = 100;
 const ADVERTISEMENT_SPREAD_MS = 200;
 const ADVERTISING_INTERVAL_MS = 1000;
-const ERROR_CODES_BY_RADIO_STATE = {
-  off: ErrorCode.BLUETOOTH_OFF,
+const RADIO_ERROR_CODES = {
+  ...ERROR_CODES_BY_RADIO_STATE,
   unknown: ErrorCode.BLUETOOTH_OFF,
-  unauthorized: ErrorCode.PERMISSION_DENIED,
-  unsupported: ErrorCode.BLUETOOTH_UNSUPPORTED,
 };
 
 /** The `ble` adapter of docs/interfaces.md, with `boards` in range. */
@@ -45,7 +47,7 @@ export function createSimulatedRadio(boards) {
   async function startScan({ onAdvertisement, onError }) {
     endScan();
     scan = { onAdvertisement, onError, timersById: new Map() };
-    const errorCode = ERROR_CODES_BY_RADIO_STATE[radioState] ?? scanErrorCode;
+    const errorCode = RADIO_ERROR_CODES[radioState] ?? scanErrorCode;
     if (errorCode) {
       failScan(errorCode);
       return;
@@ -62,7 +64,7 @@ export function createSimulatedRadio(boards) {
   async function connect(deviceId, { timeoutMs, onDisconnect }) {
     if (radioState !== 'on') {
       throw new CodedError(
-        ERROR_CODES_BY_RADIO_STATE[radioState],
+        RADIO_ERROR_CODES[radioState],
         `Radio state is ${radioState}`,
       );
     }
@@ -89,7 +91,7 @@ export function createSimulatedRadio(boards) {
     radioState = state;
     radioStateChanges.emit(state);
     if (state !== 'on') {
-      const errorCode = ERROR_CODES_BY_RADIO_STATE[state];
+      const errorCode = RADIO_ERROR_CODES[state];
       failScan(errorCode);
       connectionsById.forEach(connection => connection.drop(errorCode));
     }
@@ -105,6 +107,13 @@ export function createSimulatedRadio(boards) {
     connect,
     async disconnect(deviceId) {
       connectionsById.get(deviceId)?.close(ErrorCode.CONNECTION_CANCELLED);
+    },
+    /** Ends the scan and every link without a callback, as for a killed process. */
+    releaseAll() {
+      endScan();
+      connectionsById.forEach(connection =>
+        connection.close(ErrorCode.CONNECTION_CANCELLED),
+      );
     },
     setRadioState,
     /** Makes each later scan fail with `errorCode`, until it is set to null. */

@@ -25,7 +25,8 @@ export function createBmsLink(ble) {
     return deviceRecords.get(id);
   }
 
-  // An advertisement can arrive without its scan response, so evidence is kept.
+  // An advertisement without its scan response can lack `maker` or
+  // `manufacturerData`, so the record keeps the earlier values.
   function recordAdvertisement(advertisement) {
     const maker = identifyMaker(advertisement);
     if (maker) {
@@ -71,8 +72,8 @@ export function createBmsLink(ble) {
     return newConnection.open(maker ?? deviceRecord.maker);
   }
 
-  function getSession() {
-    const session = connection?.getSession();
+  function requireSession() {
+    const session = connection?.getActiveSession();
     if (!session) {
       throw new CodedError(ErrorCode.CONNECTION_LOST, 'No device is connected');
     }
@@ -81,7 +82,7 @@ export function createBmsLink(ble) {
 
   async function abortWrite() {
     // Callers are handling another error, which a rejection here would replace.
-    await Promise.allSettled([connection?.getSession()?.abortWrite()]);
+    await Promise.allSettled([connection?.getActiveSession()?.abortWrite()]);
   }
 
   return {
@@ -89,14 +90,14 @@ export function createBmsLink(ble) {
     stopScan: scanner.stopScan,
     connect,
     disconnect,
-    readStatus: async () => getSession().readStatus(),
-    readIdentity: async () => getSession().readIdentity(),
-    readCounters: async () => getSession().readCounters(),
-    readParams: async () => getSession().readParams(),
-    readValues: async keys => getSession().readValues(keys),
-    beginWrite: async () => getSession().beginWrite(),
-    writeParam: async (key, value) => getSession().writeParam(key, value),
-    commitWrite: async () => getSession().commitWrite(),
+    readStatus: async () => requireSession().readStatus(),
+    readIdentity: async () => requireSession().readIdentity(),
+    readCounters: async () => requireSession().readCounters(),
+    readParams: async () => requireSession().readParams(),
+    readValues: async keys => requireSession().readValues(keys),
+    beginWrite: async () => requireSession().beginWrite(),
+    writeParam: async (key, value) => requireSession().writeParam(key, value),
+    commitWrite: async () => requireSession().commitWrite(),
     abortWrite,
   };
 }

@@ -114,5 +114,5 @@ export function createConnection(ble, deviceRecord, callbacks) {
     }
   }
 
-  return { open, close, getSession: () => session };
+  return { open, close, getActiveSession: () => session };
 }

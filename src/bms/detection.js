@@ -2,9 +2,9 @@ import { CodedError, ErrorCode } from '../domain/errors';
 import { FAMILIES } from './registry';
 import { PROBE_TIMEOUT_MS, RESPONSE_TIMEOUT_MS } from './requestQueue';
 
-/** Each family's status probe, and then each family's fallback for silence. */
+/** Every family's `probe`, then every family's `probeAfterTimeout`. */
 function listProbes(families, timeoutMs) {
-  return ['probe', 'probeAfterSilence'].flatMap(method =>
+  return ['probe', 'probeAfterTimeout'].flatMap(method =>
     families
       .filter(family => family[method])
       .flatMap(family =>
@@ -23,11 +23,11 @@ function listProbes(families, timeoutMs) {
  * advertised maker goes first, then every other whose GATT layout fits.
  */
 export async function detectDriver(makerHint, getChannel, context) {
-  const hinted = FAMILIES.filter(({ maker }) => maker === makerHint);
-  const others = FAMILIES.filter(({ maker }) => maker !== makerHint);
+  const hintedFamilies = FAMILIES.filter(({ maker }) => maker === makerHint);
+  const otherFamilies = FAMILIES.filter(({ maker }) => maker !== makerHint);
   const probes = [
-    ...listProbes(hinted, RESPONSE_TIMEOUT_MS),
-    ...listProbes(others, PROBE_TIMEOUT_MS),
+    ...listProbes(hintedFamilies, RESPONSE_TIMEOUT_MS),
+    ...listProbes(otherFamilies, PROBE_TIMEOUT_MS),
   ];
 
   let hasHintedLayout = false;

@@ -2,10 +2,10 @@ import { Mutex } from 'async-mutex';
 import { CodedError, ErrorCode } from '../domain/errors';
 
 export const RESPONSE_TIMEOUT_MS = 3000;
-/** For requests that some boards never answer: twice the slowest reply. */
+/** For requests that some boards never answer: 2 × MAX_REPLY_LATENCY_MS. */
 export const PROBE_TIMEOUT_MS = 1000;
 
-const SLOWEST_REPLY_MS = 500;
+const MAX_REPLY_LATENCY_MS = 500;
 const ATTEMPT_COUNT = 2;
 
 /**
@@ -61,7 +61,7 @@ export function createRequestQueue(scheduler, writeBytes) {
         const trailerIndex = receivedFrames.indexOf(reply) + 1;
         await scheduler.waitForValue(
           () => receivedFrames.slice(trailerIndex).some(isTrailer),
-          SLOWEST_REPLY_MS,
+          MAX_REPLY_LATENCY_MS,
         );
       }
       return reply;
@@ -73,7 +73,7 @@ export function createRequestQueue(scheduler, writeBytes) {
   async function runAttempts(request) {
     const { attemptCount = ATTEMPT_COUNT, pauseAfter = { durationMs: 0 } } =
       request;
-    for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex++) {
+    for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
       await scheduler.waitUntil(() => !isPaused(request));
       scheduler.assertOpen();
       const reply = await exchangeFrames(request);
@@ -81,13 +81,13 @@ export function createRequestQueue(scheduler, writeBytes) {
         pause(pauseAfter);
         if (attemptIndex > 0) {
           // If that was the first attempt's reply, the retry's is still to come.
-          pause({ durationMs: SLOWEST_REPLY_MS });
+          pause({ durationMs: MAX_REPLY_LATENCY_MS });
         }
         return reply;
       }
       request.onTimeout?.();
       // The board may have executed the request, so the rest of its pause applies.
-      const elapsedMs = RESPONSE_TIMEOUT_MS - SLOWEST_REPLY_MS;
+      const elapsedMs = RESPONSE_TIMEOUT_MS - MAX_REPLY_LATENCY_MS;
       pause({ ...pauseAfter, durationMs: pauseAfter.durationMs - elapsedMs });
     }
     return null;

@@ -1,3 +1,7 @@
+export function createPlaceholders(values) {
+  return values.map(() => '?').join(', ');
+}
+
 /**
  * Maps records to the rows of a table whose primary key is `id`. Column names
  * equal field names, and `jsonColumns` hold their field as JSON text.
@@ -8,7 +12,7 @@ export function createTableMapper({ tableName, columns, jsonColumns = [] }) {
     column => `${column} = excluded.${column}`,
   );
   const upsertSql = `INSERT INTO ${tableName} (${allColumns.join(', ')})
-    VALUES (${allColumns.map(() => '?').join(', ')})
+    VALUES (${createPlaceholders(allColumns)})
     ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
 
   function createUpsert(record) {

@@ -1,4 +1,4 @@
-import { createTableMapper } from './tableMapper';
+import { createPlaceholders, createTableMapper } from './tableMapper';
 
 const mapper = createTableMapper({
   tableName: 'transferLogs',
@@ -28,10 +28,6 @@ const mapper = createTableMapper({
     'recordDetails',
   ],
 });
-
-function createPlaceholders(values) {
-  return values.map(() => '?').join(', ');
-}
 
 // Logs are ordered by rowid, which a change of the phone's clock cannot disturb.
 export function createTransferLogRepository(database) {

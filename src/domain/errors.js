@@ -42,6 +42,13 @@ export const ErrorCode = {
   UNEXPECTED: 'UNEXPECTED',
 };
 
+/** The radio states of the `ble` adapter that prevent any use of Bluetooth. */
+export const ERROR_CODES_BY_RADIO_STATE = {
+  off: ErrorCode.BLUETOOTH_OFF,
+  unauthorized: ErrorCode.PERMISSION_DENIED,
+  unsupported: ErrorCode.BLUETOOTH_UNSUPPORTED,
+};
+
 /** `message` is for developers. Users see the text that `code` maps to. */
 export class CodedError extends Error {
   constructor(code, message, details = {}) {

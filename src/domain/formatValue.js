@@ -40,6 +40,14 @@ export function formatSetting(key, value, tempUnit = 'C') {
   return `${formatSettingNumber(key, value, tempUnit)} ${displayUnit}`;
 }
 
+export function formatOptionalSetting(key, value, tempUnit) {
+  return value === null ? '–' : formatSetting(key, value, tempUnit);
+}
+
+export function formatOnOff(isOn) {
+  return isOn ? 'on' : 'off';
+}
+
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }

@@ -1,3 +1,5 @@
+export const MAX_CELL_COUNT = 32;
+
 export const GROUPS = [
   { id: 'pack', title: 'Pack', label: 'Pack' },
   {

@@ -1,6 +1,7 @@
 import { validateProfile } from '../domain/profile/profileSchema';
 import { findDeviceErrors } from '../domain/transfer/planErrors';
 import {
+  omitSettings,
   resolveRestoreSettings,
   resolveTargetSettings,
 } from '../domain/transfer/targetSettings';
@@ -21,6 +22,14 @@ export function planReview(review) {
       hasPartialSettings,
     ),
   };
+}
+
+/** Plans `review` again without `keys` and their dependent settings. */
+export function omitReviewParams(review, keys) {
+  return planReview({
+    ...review,
+    targetSettings: omitSettings(review.targetSettings, keys),
+  });
 }
 
 async function readReview(

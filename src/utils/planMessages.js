@@ -32,9 +32,9 @@ function describeOrigin(key) {
   return limitKey ? `${getLabel(key)} moves with ${getLabel(limitKey)}. ` : '';
 }
 
-function describeOrderConflict({ lower, upper, allowEqual }, format) {
+function describeOrderConflict({ lower, upper, allowEqual }, formatValue) {
   const describeSide = ({ key, value }) =>
-    `${getLabel(key)}, ${format(key, value)}`;
+    `${getLabel(key)}, ${formatValue(key, value)}`;
   const boardSide = [lower, upper].find(
     ({ key, isChanged }) => !isChanged && !PARAMETER_KEYS.includes(key),
   );
@@ -47,7 +47,7 @@ function describeOrderConflict({ lower, upper, allowEqual }, format) {
   ];
 }
 
-// Each entry maps (issue, format) to [title, body].
+// Each entry maps (issue, formatValue) to [title, body].
 const MESSAGES = {
   invalidProfile: () => [
     'The profile is not valid',
@@ -67,17 +67,17 @@ const MESSAGES = {
   ],
   unsafeForChemistry: (
     { key, value, deviceChemistry, deviceLimitV },
-    format,
+    formatValue,
   ) => {
     const { minV, maxV } = CHEMISTRIES[deviceChemistry];
     return [
       `Not safe for ${deviceChemistry} cells`,
-      `The board is set up for ${deviceChemistry} (over-voltage ${format('cellOverVoltV', deviceLimitV)}). ${getLabel(key)} of ${format(key, value)} is outside the ${deviceChemistry} range, ${format(key, minV)} to ${format(key, maxV)}. If the board is set wrongly, check the cells’ label and change its chemistry in the maker’s app first.`,
+      `The board is set up for ${deviceChemistry} (over-voltage ${formatValue('cellOverVoltV', deviceLimitV)}). ${getLabel(key)} of ${formatValue(key, value)} is outside the ${deviceChemistry} range, ${formatValue(key, minV)} to ${formatValue(key, maxV)}. If the board is set wrongly, check the cells’ label and change its chemistry in the maker’s app first.`,
     ];
   },
-  outOfRange: ({ key, value, min, max }, format) => [
+  outOfRange: ({ key, value, min, max }, formatValue) => [
     `${getLabel(key)} is out of range`,
-    `This board holds ${format(key, min)} to ${format(key, max)}, not ${format(key, value)}. ${describeOrigin(key)}Change the value in the profile.`,
+    `This board holds ${formatValue(key, min)} to ${formatValue(key, max)}, not ${formatValue(key, value)}. ${describeOrigin(key)}Change the value in the profile.`,
   ],
   orderConflict: describeOrderConflict,
   unsupported: ({ keys }) => [
@@ -89,17 +89,17 @@ const MESSAGES = {
     'The chemistry differs',
     `The board is set up for ${deviceChemistry}, but these limits are for ${chemistry}. The wrong limits can destroy the cells, so check their label.`,
   ],
-  wouldTrip: ({ key, value, reading, direction }, format) => [
+  wouldTrip: ({ key, value, reading, direction }, formatValue) => [
     `This will stop ${direction}`,
-    `${getLabel(key)} of ${format(key, value)} trips at the present reading of ${format(key, reading)} and cuts the power.`,
+    `${getLabel(key)} of ${formatValue(key, value)} trips at the present reading of ${formatValue(key, reading)} and cuts the power.`,
   ],
-  riskyValue: ({ key, value, message }, format) => [
-    `${getLabel(key)} of ${format(key, value)} is risky`,
+  riskyValue: ({ key, value, message }, formatValue) => [
+    `${getLabel(key)} of ${formatValue(key, value)} is risky`,
     `${message}.`,
   ],
-  currentIncrease: ({ key, value }, format) => [
+  currentIncrease: ({ key, value }, formatValue) => [
     `The ${CURRENT_LIMIT_NAMES[key]} limit goes up`,
-    `Check that the BMS, cables and fuse are rated for ${format(key, value)}.`,
+    `Check that the BMS, cables and fuse are rated for ${formatValue(key, value)}.`,
   ],
   capacityMismatch: ({ targetAh, deviceAh }) => [
     'The capacity differs',
@@ -117,7 +117,7 @@ const MESSAGES = {
 
 /** Maps an error or a warning of a plan to the `{title, body}` that users see. */
 export function describePlanIssue(issue, tempUnit) {
-  const format = (key, value) => formatSetting(key, value, tempUnit);
-  const [title, body] = MESSAGES[issue.type](issue, format);
+  const formatValue = (key, value) => formatSetting(key, value, tempUnit);
+  const [title, body] = MESSAGES[issue.type](issue, formatValue);
   return { title, body };
 }

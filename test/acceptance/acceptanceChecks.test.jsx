@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { createJbdBoard } from '../../dev/simulator';
 import { serializeProfile } from '../../src/domain/profile/profileFile';
 import {
-  JbdRegister,
   PROFILE_NAME,
   advanceTime,
   countCellBars,
@@ -14,8 +13,7 @@ import {
   getSharedFile,
   importFile,
   installApp,
-  leaveForTab,
-  listWriteFrames,
+  navigateToTab,
   openTab,
   pressButton,
   pressRole,
@@ -28,6 +26,7 @@ import {
   startInReview,
   typeText,
 } from '../support/app';
+import { JbdRegister, listWriteRequests } from '../support/boards';
 import { buildProfile } from '../support/buildProfile';
 
 test('1. Empty start', async () => {
@@ -129,7 +128,7 @@ test('8. Cell-count mismatch', async () => {
     screen.getByText(/^The profile is for 16 cells, but the device has 15/),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Send')).not.toBeOnTheScreen();
-  expect(listWriteFrames(board)).toEqual([]);
+  expect(listWriteRequests(board)).toEqual([]);
 });
 
 test('9. Export and import', async () => {
@@ -183,7 +182,7 @@ test('11. Snapshot', async () => {
 
 test('12. Delete profile', async () => {
   await startAfterTransfer();
-  await leaveForTab('Profiles');
+  await navigateToTab('Profiles');
 
   await deleteProfile();
   expect(screen.queryByText(PROFILE_NAME)).not.toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { identifyMaker } from '../../src/bms/advertisement';
 import { expandUuid } from '../../src/bms/gatt';
-import { parseHex } from './frames';
+import { parseHex } from '../support/frames';
 
 test.each([
   ['a JBD model name', 'JBD', 'SP17S005P17S120A', [], null],

@@ -6,13 +6,14 @@ import {
 } from '../../dev/simulator';
 import { createUartService } from '../../dev/simulator/peripheral';
 import { SCAN_DURATION_MS } from '../../src/bms/bmsLink';
-import { connectBoard, createHarness, installFakeClock } from './linkHarness';
+import { installFakeClock } from '../support/fakeClock';
+import { connectLink, createLinkHarness } from '../support/linkHarness';
 
 installFakeClock();
 
 describe('scan', () => {
   test('reports an advertisement with its maker and without NUL padding', async () => {
-    const { board, call } = createHarness(
+    const { board, call } = createLinkHarness(
       createDalyBoard({ name: 'DL-1\0\0' }),
     );
     const onDevice = jest.fn();
@@ -28,7 +29,7 @@ describe('scan', () => {
   });
 
   test('resolves after SCAN_DURATION_MS', async () => {
-    const { call } = createHarness(createJbdBoard());
+    const { call } = createLinkHarness(createJbdBoard());
     const startTimeMs = Date.now();
 
     await call.scan(jest.fn());
@@ -37,7 +38,7 @@ describe('scan', () => {
   });
 
   test('ends on stopScan and leaves no timer', async () => {
-    const { link } = createHarness(createJbdBoard());
+    const { link } = createLinkHarness(createJbdBoard());
 
     await Promise.all([link.scan(jest.fn()), link.stopScan()]);
 
@@ -45,7 +46,7 @@ describe('scan', () => {
   });
 
   test('ends when a connection starts', async () => {
-    const { link, connect } = createHarness(createJbdBoard());
+    const { link, connect } = createLinkHarness(createJbdBoard());
     const scanPromise = link.scan(jest.fn());
 
     await connect();
@@ -54,7 +55,7 @@ describe('scan', () => {
   });
 
   test('rejects with the error of the adapter', async () => {
-    const { radio, call } = createHarness(createJbdBoard());
+    const { radio, call } = createLinkHarness(createJbdBoard());
 
     radio.setRadioState('off');
 
@@ -92,7 +93,7 @@ describe('connect', () => {
       { variant: 'A5' },
     ],
   ])('names %s', async (description, createBoard, options) => {
-    const { connect } = createHarness(createBoard(options));
+    const { connect } = createLinkHarness(createBoard(options));
 
     await expect(connect()).rejects.toMatchObject({
       code: 'UNSUPPORTED_DEVICE',
@@ -104,7 +105,7 @@ describe('connect', () => {
     ['no BMS service', null],
     ['a silent UART service', createUartService('fff0')],
   ])('does not recognize a device with %s', async (_, service) => {
-    const { connect } = createHarness(createOtherDevice({ service }));
+    const { connect } = createLinkHarness(createOtherDevice({ service }));
 
     await expect(connect()).rejects.toMatchObject({
       code: 'UNRECOGNIZED_DEVICE',
@@ -112,7 +113,7 @@ describe('connect', () => {
   });
 
   test('times out on a silent device that advertises as a BMS', async () => {
-    const { board, connect } = createHarness(createJbdBoard());
+    const { board, connect } = createLinkHarness(createJbdBoard());
 
     board.setFault('noReply');
 
@@ -122,7 +123,7 @@ describe('connect', () => {
   });
 
   test('closes the link after a failed detection', async () => {
-    const { board, connect } = createHarness(createOtherDevice());
+    const { board, connect } = createLinkHarness(createOtherDevice());
 
     await Promise.allSettled([connect()]);
 
@@ -130,7 +131,7 @@ describe('connect', () => {
   });
 
   test('can be retried after a connection timeout', async () => {
-    const { board, connect } = createHarness(createJbdBoard());
+    const { board, connect } = createLinkHarness(createJbdBoard());
     board.setConnectable(false);
     await expect(connect()).rejects.toMatchObject({
       code: 'CONNECTION_TIMEOUT',
@@ -144,7 +145,7 @@ describe('connect', () => {
   test.each([0, 100, 230])(
     'is cancelled by a disconnect after %i ms',
     async delayMs => {
-      const { board, link, callbacks } = createHarness(createJbdBoard());
+      const { board, link, callbacks } = createLinkHarness(createJbdBoard());
       const results = Promise.allSettled([link.connect(board, callbacks)]);
       await jest.advanceTimersByTimeAsync(delayMs);
 
@@ -157,7 +158,8 @@ describe('connect', () => {
   );
 
   test('is cancelled by a second connect, which succeeds', async () => {
-    const { board, link, callbacks, connect } = createHarness(createJbdBoard());
+    const { board, link, callbacks, connect } =
+      createLinkHarness(createJbdBoard());
 
     const results = await Promise.allSettled([
       link.connect(board, callbacks),
@@ -172,7 +174,7 @@ describe('connect', () => {
 
   test('disconnects the previous device', async () => {
     const otherBoard = createJkBoard();
-    const { board, connect } = await connectBoard(createJbdBoard(), {
+    const { board, connect } = await connectLink(createJbdBoard(), {
       otherBoards: [otherBoard],
     });
 
@@ -184,7 +186,7 @@ describe('connect', () => {
 
 describe('end of a connection', () => {
   test('reports a dropped link once', async () => {
-    const { board, callbacks } = await connectBoard(createJbdBoard());
+    const { board, callbacks } = await connectLink(createJbdBoard());
 
     board.dropLink();
 
@@ -192,7 +194,7 @@ describe('end of a connection', () => {
   });
 
   test('does not report its own disconnect', async () => {
-    const { call, callbacks } = await connectBoard(createJbdBoard());
+    const { call, callbacks } = await connectLink(createJbdBoard());
 
     await call.disconnect();
 
@@ -209,7 +211,7 @@ describe('end of a connection', () => {
     'writeParam',
     'commitWrite',
   ])('rejects %s without a connection', async method => {
-    const { link } = createHarness(createJbdBoard());
+    const { link } = createLinkHarness(createJbdBoard());
 
     await expect(link[method]()).rejects.toMatchObject({
       code: 'CONNECTION_LOST',
@@ -217,7 +219,7 @@ describe('end of a connection', () => {
   });
 
   test('resolves abortWrite without a connection', async () => {
-    const { link } = createHarness(createJbdBoard());
+    const { link } = createLinkHarness(createJbdBoard());
 
     await expect(link.abortWrite()).resolves.toBeUndefined();
   });

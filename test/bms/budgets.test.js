@@ -4,7 +4,9 @@ import {
   createJkBoard,
 } from '../../dev/simulator';
 import { PARAMETER_KEYS } from '../../src/domain/parameters';
-import { connectBoard, createHarness, installFakeClock } from './linkHarness';
+import { JbdRegister } from '../support/boards';
+import { installFakeClock } from '../support/fakeClock';
+import { connectLink, createLinkHarness } from '../support/linkHarness';
 
 const REPLY_LATENCY_MS = 70;
 const CHANGES = {
@@ -25,7 +27,7 @@ installFakeClock();
 
 /** Makes the calls of a transfer. Durations are on the fake clock. */
 async function measureTransfer(board, changes) {
-  const { call } = await connectBoard(board, {
+  const { call } = await connectLink(board, {
     passcodes: [JK_SETTINGS_PASSCODE],
   });
   const { ranges } = await call.readParams();
@@ -54,12 +56,15 @@ async function measureTransfer(board, changes) {
 }
 
 test('an awake JBD board gives its first status in 2 requests', async () => {
-  const { board, connect, call } = createHarness(createJbdBoard());
+  const { board, connect, call } = createLinkHarness(createJbdBoard());
 
   await connect({ maker: 'JBD' });
   await call.readStatus();
 
-  expect(board.requests.map(({ register }) => register)).toEqual([0x03, 0x04]);
+  expect(board.requests.map(({ register }) => register)).toEqual([
+    JbdRegister.BASIC_INFO,
+    JbdRegister.CELL_VOLTAGES,
+  ]);
 });
 
 test.each([

@@ -1,12 +1,8 @@
 import { getSetting } from '../../src/domain/parameters';
-import {
-  createHarness,
-  installFakeClock,
-  interceptReplies,
-  listWriteRequests,
-  runUntilSettled,
-} from './linkHarness';
-import { PACK, SIMULATORS } from './simulators';
+import { interceptReplies, listWriteRequests } from '../support/boards';
+import { installFakeClock, runUntilSettled } from '../support/fakeClock';
+import { createLinkHarness } from '../support/linkHarness';
+import { PACK, SIMULATORS } from '../support/simulators';
 
 installFakeClock();
 
@@ -16,7 +12,7 @@ describe.each(SIMULATORS)(
     test.each([null, 'JBD', 'JK', 'Daly'])(
       'is identified with maker hint %s',
       async hint => {
-        const { connect } = createHarness(createBoard());
+        const { connect } = createLinkHarness(createBoard());
 
         expect(await connect({ maker: hint })).toEqual({ maker, isWritable });
       },
@@ -60,7 +56,7 @@ describe.each(SIMULATORS)(
     });
 
     test('monitors without a write frame', async () => {
-      const { board, connect, call } = createHarness(createBoard());
+      const { board, connect, call } = createLinkHarness(createBoard());
 
       await connect();
       await call.readStatus();

@@ -5,12 +5,12 @@ import { appendByteSum } from '../../src/bms/bytes';
 import * as daly from '../../src/bms/daly/frameCodec';
 import * as jbd from '../../src/bms/jbd/frameCodec';
 import * as jk from '../../src/bms/jk/frameCodec';
-import { parseChunks } from './frames';
+import { assertProperty } from '../support/arbitraries';
+import { parseChunks } from '../support/frames';
 
-const RUN_OPTIONS = { seed: 20240918, numRuns: 200 };
 const JK_HEADER = [0x55, 0xaa, 0xeb, 0x90];
 
-function createBytesArbitrary(minLength, maxLength) {
+function generateBytes(minLength, maxLength) {
   return fc.array(fc.nat(255), { minLength, maxLength, size: 'max' });
 }
 
@@ -37,27 +37,27 @@ describe.each([
   {
     maker: 'JBD',
     formats: jbd.FRAME_FORMATS,
-    frame: createBytesArbitrary(0, 80).map(data => encodeReply(3, { data })),
+    frame: generateBytes(0, 80).map(data => encodeReply(3, { data })),
     falseHeader: [0xdd, 0x03, 0x00, 0xff],
     maxFrameLength: 262,
   },
   {
     maker: 'JK',
     formats: jk.FRAME_FORMATS,
-    frame: createBytesArbitrary(294, 294).map(encodeJkStatus),
+    frame: generateBytes(294, 294).map(encodeJkStatus),
     falseHeader: JK_HEADER,
     maxFrameLength: 300,
   },
   {
     maker: 'Daly',
     formats: daly.FRAME_FORMATS,
-    frame: createBytesArbitrary(2, 124).map(encodeDalyReply),
+    frame: generateBytes(2, 124).map(encodeDalyReply),
     falseHeader: [0xd2, 0x03, 0xff],
     maxFrameLength: 260,
   },
 ])('$maker parser', ({ formats, frame, falseHeader, maxFrameLength }) => {
   const junk = fc.oneof(
-    createBytesArbitrary(1, 60),
+    generateBytes(1, 60),
     fc.constant(falseHeader),
     frame.map(bytes => bytes.slice(0, -3)),
   );
@@ -65,19 +65,20 @@ describe.each([
   const stream = joinParts(fc.oneof(frame, junk));
   const chunking = fc.array(fc.integer({ min: 1, max: 320 }), { minLength: 1 });
   const parseFrames = chunks => parseChunks(formats, chunks).frames;
-  const assertProperty = (...args) =>
-    fc.assert(fc.property(...args), RUN_OPTIONS);
 
   test('returns one frame for each valid frame', () => {
-    assertProperty(fc.array(frame), chunking, (frames, chunkLengths) => {
-      const chunks = splitBytes(frames.flat(), chunkLengths);
+    assertProperty(
+      fc.tuple(fc.array(frame), chunking),
+      ([frames, chunkLengths]) => {
+        const chunks = splitBytes(frames.flat(), chunkLengths);
 
-      expect(parseFrames(chunks)).toHaveLength(frames.length);
-    });
+        expect(parseFrames(chunks)).toHaveLength(frames.length);
+      },
+    );
   });
 
   test('returns the same frames under any chunking', () => {
-    assertProperty(stream, chunking, (bytes, chunkLengths) => {
+    assertProperty(fc.tuple(stream, chunking), ([bytes, chunkLengths]) => {
       expect(parseFrames(splitBytes(bytes, chunkLengths))).toEqual(
         parseFrames([bytes]),
       );
@@ -85,7 +86,7 @@ describe.each([
   });
 
   test('returns a frame that follows junk as soon as it is complete', () => {
-    assertProperty(joinParts(junk), frame, (junkBytes, bytes) => {
+    assertProperty(fc.tuple(joinParts(junk), frame), ([junkBytes, bytes]) => {
       expect(parseFrames([junkBytes, bytes]).slice(-1)).toEqual(
         parseFrames([bytes]),
       );
@@ -107,7 +108,7 @@ describe.each([
   });
 
   test('buffers less than the longest frame', () => {
-    assertProperty(stream, chunking, (bytes, chunkLengths) => {
+    assertProperty(fc.tuple(stream, chunking), ([bytes, chunkLengths]) => {
       const falseHeaders = Array(150).fill(falseHeader).flat();
       const chunks = splitBytes([...bytes, ...falseHeaders], chunkLengths);
 

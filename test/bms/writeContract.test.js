@@ -1,9 +1,6 @@
-import {
-  installFakeClock,
-  listWriteRequests,
-  runUntilSettled,
-} from './linkHarness';
-import { SIMULATORS } from './simulators';
+import { listWriteRequests } from '../support/boards';
+import { installFakeClock, runUntilSettled } from '../support/fakeClock';
+import { SIMULATORS } from '../support/simulators';
 
 const WRITABLE = SIMULATORS.filter(({ isWritable }) => isWritable);
 const READ_ONLY = SIMULATORS.filter(({ isWritable }) => !isWritable);

@@ -1,5 +1,5 @@
 import { getSetting } from '../../src/domain/parameters';
-import { formatHex, parseChunks, parseHex } from '../bms/frames';
+import { formatHex, parseChunks, parseHex } from '../support/frames';
 
 export function parseCapture(formats, { chunks }) {
   return parseChunks(formats, chunks.map(parseHex)).frames;

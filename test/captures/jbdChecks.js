@@ -7,7 +7,7 @@ import {
   listFields,
 } from '../../src/bms/jbd/settingsCodec';
 import * as statusCodec from '../../src/bms/jbd/statusCodec';
-import { parseHex } from '../bms/frames';
+import { parseHex } from '../support/frames';
 import { expectExchange, expectFields, parseCapture } from './assertions';
 
 const { Register } = frameCodec;

@@ -16,9 +16,9 @@ import {
   decodeSettings,
   encodeWrite,
 } from '../../src/bms/jk/settingsCodec';
-import { ALARMS, decodeStatus } from '../../src/bms/jk/statusCodec';
+import { ALARM_KEYS_BY_BIT, decodeStatus } from '../../src/bms/jk/statusCodec';
 import { getSetting } from '../../src/domain/parameters';
-import { formatHex, parseHex } from '../bms/frames';
+import { formatHex, parseHex } from '../support/frames';
 import {
   expectExchange,
   expectFields,
@@ -59,7 +59,7 @@ function checkStatus({ variant, expected }, { bytes }) {
     return;
   }
   const alarms = expected.alarmBits?.flatMap(bitIndex =>
-    decodeAlarmBits(2 ** bitIndex, ALARMS),
+    decodeAlarmBits(2 ** bitIndex, ALARM_KEYS_BY_BIT),
   );
   expect(decodeVariantMarker(bytes)).toBe(variant);
   expectStatus(decodeStatus(bytes, variant), {

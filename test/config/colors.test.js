@@ -7,8 +7,8 @@ const TONES = ['primary', 'success', 'warning', 'error'];
 const PAGE_TEXTS = ['text', 'secondaryText', ...TONES];
 const HEADER_TEXTS = ['onHeader', 'headerSecondaryText'];
 
-// [the layers of a ground from the bottom up, the text colours used on it]
-const TEXTS_BY_GROUND = [
+// [the layers of a background from the bottom up, the text colours used on it]
+const TEXTS_BY_BACKGROUND = [
   [['background'], [...PAGE_TEXTS, 'onSurfaceDisabled']],
   [['card'], PAGE_TEXTS],
   [['sheet'], PAGE_TEXTS],
@@ -25,7 +25,7 @@ const TEXTS_BY_GROUND = [
   [['header', 'headerDecoration', 'headerTile'], HEADER_TEXTS],
   ...TONES.map(tone => [[`${tone}Container`], [tone]]),
 ];
-const PAIRS = TEXTS_BY_GROUND.flatMap(([layers, textTokens]) =>
+const PAIRS = TEXTS_BY_BACKGROUND.flatMap(([layers, textTokens]) =>
   textTokens.map(textToken => [textToken, layers]),
 );
 
@@ -36,10 +36,11 @@ function parseColor(color) {
   return [...bytes].map(byte => byte / 255);
 }
 
-function compositeColor(groundChannels, color) {
+function compositeColor(backgroundChannels, color) {
   const [alpha, ...channels] = parseColor(color);
   return channels.map(
-    (channel, index) => alpha * channel + (1 - alpha) * groundChannels[index],
+    (channel, index) =>
+      alpha * channel + (1 - alpha) * backgroundChannels[index],
   );
 }
 
@@ -53,10 +54,10 @@ function computeLuminance(layerColors) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function computeContrastRatio(textColor, groundColors) {
+function computeContrastRatio(textColor, backgroundColors) {
   const ratio =
-    (computeLuminance([...groundColors, textColor]) + 0.05) /
-    (computeLuminance(groundColors) + 0.05);
+    (computeLuminance([...backgroundColors, textColor]) + 0.05) /
+    (computeLuminance(backgroundColors) + 0.05);
   return Math.max(ratio, 1 / ratio);
 }
 

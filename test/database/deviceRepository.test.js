@@ -1,7 +1,7 @@
 import { createDeviceRepository } from '../../src/database/deviceRepository';
-import { buildDevice } from '../support/buildLog';
+import { buildDevice } from '../support/buildDevice';
 import { createMigratedDatabase } from '../support/createDatabase';
-import { HOSTILE_TEXTS } from './hostileTexts';
+import { UNTRUSTED_TEXTS } from './untrustedTexts';
 
 const OTHER_DEVICE = buildDevice({ id: 'other' });
 
@@ -21,7 +21,7 @@ test('replaces a device that is saved again', async () => {
   expect(await repository.listAll()).toEqual([device, OTHER_DEVICE]);
 });
 
-test.each([null, ...HOSTILE_TEXTS])(
+test.each([null, ...UNTRUSTED_TEXTS])(
   'updates only the nickname, to %j',
   async nickname => {
     await repository.update(buildDevice().id, { nickname });

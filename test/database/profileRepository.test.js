@@ -3,7 +3,7 @@ import { createTransferLogRepository } from '../../src/database/transferLogRepos
 import { buildLog } from '../support/buildLog';
 import { buildProfile } from '../support/buildProfile';
 import { createMigratedDatabase } from '../support/createDatabase';
-import { HOSTILE_TEXTS } from './hostileTexts';
+import { UNTRUSTED_TEXTS } from './untrustedTexts';
 
 let database;
 let repository;
@@ -17,7 +17,7 @@ beforeEach(async () => {
 test.each([
   { name: 'ДАЧА' },
   { capacityAh: null, params: { shortCircuitA: null } },
-  ...HOSTILE_TEXTS.map(text => ({ name: text, notes: text })),
+  ...UNTRUSTED_TEXTS.map(text => ({ name: text, notes: text })),
 ])('replaces a profile with %j', async overrides => {
   await repository.save(buildProfile(overrides));
 

@@ -1,12 +1,9 @@
-import { createDeviceRepository } from '../../src/database/deviceRepository';
 import { createSnapshotRepository } from '../../src/database/snapshotRepository';
 import { createSnapshot } from '../../src/domain/status/snapshot';
-import { buildDevice } from '../support/buildLog';
 import { buildReading } from '../support/buildStatus';
-import { createMigratedDatabase } from '../support/createDatabase';
-import { HOSTILE_TEXTS } from './hostileTexts';
+import { createMigratedDatabase, FIRST_PAGE } from '../support/createDatabase';
+import { UNTRUSTED_TEXTS } from './untrustedTexts';
 
-const PAGE = { limit: 10, offset: 0 };
 const [OLDEST, MIDDLE, NEWEST] = [0, 1, 2].map(timeS =>
   createSnapshot('boat', buildReading(timeS)),
 );
@@ -15,12 +12,8 @@ const OTHER = createSnapshot('van', buildReading(3));
 let repository;
 
 beforeEach(async () => {
-  const database = await createMigratedDatabase();
-  repository = createSnapshotRepository(database);
+  repository = createSnapshotRepository(await createMigratedDatabase());
   for (const snapshot of [MIDDLE, OTHER, NEWEST, OLDEST]) {
-    await createDeviceRepository(database).save(
-      buildDevice({ id: snapshot.deviceId }),
-    );
     await repository.save(snapshot);
   }
 });
@@ -36,13 +29,13 @@ test('lists a page of a device’s snapshots, newest first', async () => {
 });
 
 test('counts per device, the device with the newest snapshot first', async () => {
-  expect(await repository.countByDevice(PAGE)).toMatchObject([
+  expect(await repository.countByDevice(FIRST_PAGE)).toMatchObject([
     { deviceId: 'van', snapshotCount: 1 },
     { deviceId: 'boat', snapshotCount: 3 },
   ]);
 });
 
-test.each(HOSTILE_TEXTS)('saves the note %j', async note => {
+test.each(UNTRUSTED_TEXTS)('saves the note %j', async note => {
   await repository.saveNote(OTHER.id, note);
 
   expect(await repository.findById(OTHER.id)).toEqual({ ...OTHER, note });
@@ -58,7 +51,7 @@ test('does not count deleted snapshots', async () => {
   await repository.deleteById(OTHER.id);
   await repository.deleteById(NEWEST.id);
 
-  expect(await repository.countByDevice(PAGE)).toMatchObject([
+  expect(await repository.countByDevice(FIRST_PAGE)).toMatchObject([
     { deviceId: 'boat', snapshotCount: 2 },
   ]);
 });

@@ -1,11 +1,8 @@
 import { createTransferLogRepository } from '../../src/database/transferLogRepository';
-import {
-  buildDevice,
-  buildInterruptedLog,
-  buildLog,
-} from '../support/buildLog';
+import { buildDevice } from '../support/buildDevice';
+import { buildInterruptedLog, buildLog } from '../support/buildLog';
 import { createMigratedDatabase } from '../support/createDatabase';
-import { HOSTILE_TEXTS } from './hostileTexts';
+import { UNTRUSTED_TEXTS } from './untrustedTexts';
 
 const LOGS_BY_KIND = {
   success: buildLog(),
@@ -121,7 +118,7 @@ test('does not mark finished logs', async () => {
   expect(await repository.failUnfinished('APP_TERMINATED')).toEqual([]);
 });
 
-test.each(HOSTILE_TEXTS)(
+test.each(UNTRUSTED_TEXTS)(
   'saves the site %j on the given logs only',
   async site => {
     await saveHistory(['success', 'success', 'success']);

@@ -9,8 +9,8 @@ import { renderRecord } from '../../src/services/record/recordDocument';
 import { loadStoredData } from '../../src/services/startup';
 import { buildProfile } from '../support/buildProfile';
 import { buildStatus } from '../support/buildStatus';
+import { FIRST_PAGE } from '../support/createDatabase';
 
-const PAGE = { limit: 10, offset: 0 };
 const STATUS = buildStatus({
   packVoltageV: 12.38,
   cellVoltagesV: [3.3, 2.48, 3.3, 3.3],
@@ -62,7 +62,7 @@ test('loads the profile', () => {
 
 test('loads the snapshot', async () => {
   expect(
-    await services.snapshotRepository.listByDevice('device-1', PAGE),
+    await services.snapshotRepository.listByDevice('device-1', FIRST_PAGE),
   ).toEqual([
     {
       id: 'snapshot-1',
@@ -75,14 +75,14 @@ test('loads the snapshot', async () => {
 });
 
 test('counts the snapshot', async () => {
-  expect(await services.snapshotRepository.countByDevice(PAGE)).toMatchObject([
-    { deviceId: 'device-1', snapshotCount: 1 },
-  ]);
+  expect(
+    await services.snapshotRepository.countByDevice(FIRST_PAGE),
+  ).toMatchObject([{ deviceId: 'device-1', snapshotCount: 1 }]);
 });
 
 test('loads the alarm event', async () => {
   expect(
-    await services.alarmEventRepository.listByDevice('device-1', PAGE),
+    await services.alarmEventRepository.listByDevice('device-1', FIRST_PAGE),
   ).toMatchObject([
     { alarmKey: 'cellUnderVoltage', occurrenceCount: 3, status: STATUS },
   ]);

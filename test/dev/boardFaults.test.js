@@ -1,12 +1,15 @@
 import { createJbdBoard } from '../../dev/simulator';
-import { connectClient, JbdRequest, parseHex } from './simulatorClient';
+import { installFakeClock } from '../support/fakeClock';
+import { parseHex } from '../support/frames';
+import { connectClient, JbdRequest } from './simulatorClient';
 
 const ACKNOWLEDGEMENT = 'DD 24 00 00 00 00 77';
 
 let client;
 
+installFakeClock();
+
 beforeEach(async () => {
-  jest.useFakeTimers();
   client = await connectClient(createJbdBoard());
   await client.sendRequest(JbdRequest.ENTER_FACTORY_MODE);
 });

@@ -1,12 +1,14 @@
 import { createDalyBoard, DALY_SETTINGS_PASSCODE } from '../../dev/simulator';
-import { connectClient, createChannelUuids, parseHex } from './simulatorClient';
+import { installFakeClock } from '../support/fakeClock';
+import { parseHex } from '../support/frames';
+import { connectClient, createChannelUuids } from './simulatorClient';
 
 const CHANNEL = createChannelUuids('fff0', 'fff1', 'fff2');
 const READ_STATUS = 'D2030000003ED7B9';
 const READ_SETTINGS = 'D20300800029965F';
 const PROBES = [READ_STATUS, '8103000000405BFA', 'A540900800000000000000007D'];
 
-beforeEach(() => jest.useFakeTimers());
+installFakeClock();
 
 async function requestReply(request, options) {
   const { sendRequest } = await connectClient(

@@ -1,9 +1,11 @@
 import { createJbdBoard } from '../../dev/simulator';
-import { connectClient, JbdRequest, parseHex } from './simulatorClient';
+import { installFakeClock } from '../support/fakeClock';
+import { parseHex } from '../support/frames';
+import { connectClient, JbdRequest } from './simulatorClient';
 
 const DATA_OFFSET = 4;
 
-beforeEach(() => jest.useFakeTimers());
+installFakeClock();
 
 async function connectInFactoryMode(options) {
   const client = await connectClient(createJbdBoard(options));
@@ -26,7 +28,7 @@ test('reports the default pack in basic info', async () => {
 
 test('counts current in 100 mA with the unit flag', async () => {
   const { sendRequest } = await connectClient(
-    createJbdBoard({ unitFlag: true }),
+    createJbdBoard({ hasUnitFlag: true }),
   );
 
   const reply = await sendRequest(JbdRequest.BASIC_INFO);

@@ -1,9 +1,10 @@
 import { createJbdBoard, createPreviewBoards } from '../../dev/simulator';
+import { installFakeClock } from '../support/fakeClock';
 import { connectClient, JbdRequest } from './simulatorClient';
 
 const CELL_UNDER_VOLTAGE_MASK = 0b10;
 
-beforeEach(() => jest.useFakeTimers());
+installFakeClock();
 
 /** Takes one second. */
 async function readPack({ sendRequest }) {
@@ -55,7 +56,11 @@ test('default readings are constant over 8 hours', async () => {
 });
 
 test('a current step lowers each cell by I × R', async () => {
-  const pack = { cellCount: 3, currentA: 0, cellResistancesMohm: [1, 2, 1] };
+  const pack = {
+    cellCount: 3,
+    currentA: 0,
+    weakCell: { cellNumber: 2, resistanceFactor: 2 },
+  };
   const client = await connectClient(createJbdBoard({ pack }));
   const { cellsMv: restingMv } = await readPack(client);
 
@@ -63,7 +68,7 @@ test('a current step lowers each cell by I × R', async () => {
 
   const { cellsMv } = await readPack(client);
   expect(cellsMv.map((cellMv, index) => restingMv[index] - cellMv)).toEqual([
-    50, 100, 50,
+    40, 80, 40,
   ]);
 });
 

@@ -1,13 +1,12 @@
-import initSqlJs from 'sql.js';
-import { createSqlDatabase } from '../../dev/adapters/sqlDatabase';
 import { saveSampleProfiles } from '../../dev/preview/app/sampleProfiles';
 import { createProfileRepository } from '../../src/database/profileRepository';
 import { validateProfile } from '../../src/domain/profile/profileSchema';
+import { createEmptyDatabase } from '../support/createDatabase';
 
 let database;
 
 beforeEach(async () => {
-  database = createSqlDatabase(await initSqlJs());
+  database = await createEmptyDatabase();
   await saveSampleProfiles(database);
 });
 

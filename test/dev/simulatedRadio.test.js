@@ -3,10 +3,10 @@ import {
   createOtherDevice,
   createSimulatedRadio,
 } from '../../dev/simulator';
+import { installFakeClock } from '../support/fakeClock';
 import { connectClient, JbdRequest } from './simulatorClient';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+installFakeClock();
 
 describe('scan', () => {
   async function startScan(scanErrorCode = null) {

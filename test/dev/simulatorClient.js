@@ -1,4 +1,5 @@
 import { createSimulatedRadio } from '../../dev/simulator';
+import { parseHex } from '../support/frames';
 
 const REPLY_WAIT_MS = 100;
 
@@ -9,7 +10,7 @@ export function createChannelUuids(service, notify, write) {
   return { serviceUuid, notifyUuid, writeUuid };
 }
 
-export const JBD_CHANNEL = createChannelUuids('ff00', 'ff01', 'ff02');
+const JBD_CHANNEL = createChannelUuids('ff00', 'ff01', 'ff02');
 
 export const JbdRequest = {
   BASIC_INFO: 'DD A5 03 00 FF FD 77',
@@ -22,10 +23,6 @@ export const JbdRequest = {
   READ_OVER_VOLTAGE: 'DD A5 24 00 FF DC 77',
   WRITE_OVER_VOLTAGE_3650: 'DD 5A 24 02 0E 42 FF 8A 77',
 };
-
-export function parseHex(text) {
-  return Buffer.from(text.replaceAll(' ', ''), 'hex');
-}
 
 /** Connects to `board` without a driver. Requires fake timers. */
 export async function connectClient(board, channelUuids = JBD_CHANNEL) {

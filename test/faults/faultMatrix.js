@@ -1,5 +1,5 @@
 import { FAULT_TYPES } from '../../dev/simulator';
-import { getExpectedRegisters } from './families';
+import { getExpectedRegisters } from '../support/writableFamilies';
 import { runFaultAtEveryRequest } from './faultScenario';
 
 // The errors that a fault causes when it hits once, and the retry as well.
@@ -100,7 +100,7 @@ function defineFaultTests(family, fault) {
     );
   });
 
-  test('reaches the registers of an undisturbed transfer on a re-send', () => {
+  test('reaches the registers of a fault-free transfer on a re-send', () => {
     expectEach(outcomes, { resend: createVerifiedState(transferred) });
   });
 

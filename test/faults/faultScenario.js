@@ -1,5 +1,5 @@
-import { runUntilSettled } from '../bms/linkHarness';
 import { createEmptyDatabase } from '../support/createDatabase';
+import { runUntilSettled } from '../support/fakeClock';
 import { createTransferHarness } from '../support/transferHarness';
 
 const LINK_ENDING_TYPES = ['disconnect', 'appKilled'];
@@ -81,11 +81,11 @@ async function sendWithFault({ harness, review }, fault, requestIndex) {
  */
 export async function runFaultAtEveryRequest(family, fault, recoverySteps) {
   const database = await createEmptyDatabase();
-  const undisturbed = await setUpReview(family, database);
-  await undisturbed.harness.sendReview(undisturbed.review);
+  const baseline = await setUpReview(family, database);
+  await baseline.harness.sendReview(baseline.review);
 
   const outcomes = [];
-  for (const requestIndex of undisturbed.harness.board.requests.keys()) {
+  for (const requestIndex of baseline.harness.board.requests.keys()) {
     jest.clearAllTimers();
     const setup = await setUpReview(family, database);
     const outcome = {
@@ -95,7 +95,7 @@ export async function runFaultAtEveryRequest(family, fault, recoverySteps) {
     for (const step of recoverySteps) {
       const log = await (step === 'resend'
         ? setup.harness.transferProfile(family.profile)
-        : setup.harness.restoreLog(outcome.fault.log.id));
+        : setup.harness.restoreFromLog(outcome.fault.log.id));
       outcome[step] = await captureState(setup.harness, log.id);
     }
     outcomes.push(outcome);

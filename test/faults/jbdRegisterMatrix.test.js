@@ -1,4 +1,4 @@
-import { JBD_REGISTER_FAMILY } from './families';
+import { JBD_REGISTER_FAMILY } from '../support/writableFamilies';
 import { defineFaultMatrix } from './faultMatrix';
 
 defineFaultMatrix(JBD_REGISTER_FAMILY);

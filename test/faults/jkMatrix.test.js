@@ -1,7 +1,7 @@
-import { JK_FAMILY } from './families';
+import { JK_32S_FAMILY } from '../support/writableFamilies';
 import { defineFaultMatrix } from './faultMatrix';
 
-defineFaultMatrix(JK_FAMILY, {
+defineFaultMatrix(JK_32S_FAMILY, {
   // No pause precedes a retry, so the first late reply always answers it.
   lateReply: [[], []],
   // The board refuses a limit whose release was not stored.

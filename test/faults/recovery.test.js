@@ -1,11 +1,14 @@
 import { createJkBoard } from '../../dev/simulator';
 import { describeLogError } from '../../src/utils/errorMessages';
-import { injectFaultAt, installFakeClock } from '../bms/linkHarness';
+import { injectFaultAt, JbdRegister } from '../support/boards';
 import { buildProfile } from '../support/buildProfile';
+import { installFakeClock } from '../support/fakeClock';
 import { createTransferHarness } from '../support/transferHarness';
-import { FAMILIES, getExpectedRegisters } from './families';
+import {
+  WRITABLE_FAMILIES,
+  getExpectedRegisters,
+} from '../support/writableFamilies';
 
-const JBD_EXIT_REGISTER = 0x01;
 const JK_BALANCE_START_REGISTER = 0x22;
 
 installFakeClock();
@@ -25,7 +28,7 @@ async function sendUntilDisconnect(harness, review, writeCount) {
   return log;
 }
 
-describe.each(FAMILIES)('$name', family => {
+describe.each(WRITABLE_FAMILIES)('$name', family => {
   const { profile } = family;
   const { original, transferred } = getExpectedRegisters(family);
   let harness;
@@ -48,7 +51,7 @@ describe.each(FAMILIES)('$name', family => {
       await interruptTransfer(2);
       const { id } = await resend();
 
-      await harness.restoreLog(id);
+      await harness.restoreFromLog(id);
 
       expect(harness.board.getSavedRegisters()).toEqual(original);
     },
@@ -56,7 +59,11 @@ describe.each(FAMILIES)('$name', family => {
 
   test('a re-send after an interrupted restore reaches the planned registers', async () => {
     const { id } = await harness.transferProfile(profile);
-    await sendUntilDisconnect(harness, await harness.reviewLog(id), 3);
+    await sendUntilDisconnect(
+      harness,
+      await harness.reviewRestoreFromLog(id),
+      3,
+    );
 
     await harness.transferProfile(profile);
 
@@ -76,7 +83,7 @@ describe.each(FAMILIES)('$name', family => {
   if (family.hasFactoryMode) {
     test('a re-send saves although its diff is empty', async () => {
       const review = await harness.reviewProfile(profile);
-      injectFaultAt(harness.board, JBD_EXIT_REGISTER, 'refusal');
+      injectFaultAt(harness.board, JbdRegister.EXIT_FACTORY_MODE, 'refusal');
       await harness.sendReview(review);
 
       const { changedParams } = await harness.transferProfile(profile);

@@ -1,7 +1,7 @@
 import { FAULT_TYPES } from '../../dev/simulator';
-import { installFakeClock } from '../bms/linkHarness';
+import { installFakeClock } from '../support/fakeClock';
 import { createTransferHarness } from '../support/transferHarness';
-import { FAMILIES } from './families';
+import { WRITABLE_FAMILIES } from '../support/writableFamilies';
 
 const FAULTS = FAULT_TYPES.filter(type => type !== 'notStored').flatMap(type =>
   [1, 2].map(count => ({ type, count })),
@@ -22,16 +22,16 @@ async function reviewChanges(harness, profile) {
     : null;
 }
 
-describe.each(FAMILIES)('$name', ({ createBoard, profile }) => {
+describe.each(WRITABLE_FAMILIES)('$name', ({ createBoard, profile }) => {
   test.each(FAULTS)(
     '$type × $count at any request of the review never alters the diff silently',
     async fault => {
-      const undisturbed = await createTransferHarness(createBoard());
-      const { database } = undisturbed;
-      const expected = await reviewChanges(undisturbed, profile);
+      const baseline = await createTransferHarness(createBoard());
+      const { database } = baseline;
+      const expected = await reviewChanges(baseline, profile);
       const diffs = [];
 
-      for (const requestIndex of undisturbed.board.requests.keys()) {
+      for (const requestIndex of baseline.board.requests.keys()) {
         jest.clearAllTimers();
         const harness = await createTransferHarness(createBoard(), {
           database,

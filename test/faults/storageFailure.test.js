@@ -1,6 +1,9 @@
-import { installFakeClock } from '../bms/linkHarness';
+import { installFakeClock } from '../support/fakeClock';
 import { createTransferHarness } from '../support/transferHarness';
-import { getExpectedRegisters, JBD_BLOCK_FAMILY } from './families';
+import {
+  getExpectedRegisters,
+  JBD_BLOCK_FAMILY,
+} from '../support/writableFamilies';
 
 const { createBoard, profile } = JBD_BLOCK_FAMILY;
 const { original, transferred } = getExpectedRegisters(JBD_BLOCK_FAMILY);
@@ -94,7 +97,7 @@ describe.each([
   test('leaves a backup that restores the original registers', async () => {
     const { id } = await sendWithFailingSaves(saveIndex, Infinity);
 
-    await harness.restoreLog(id);
+    await harness.restoreFromLog(id);
 
     expect(harness.board.getSavedRegisters()).toEqual(original);
   });

@@ -84,13 +84,15 @@ describe('pickTextFile', () => {
   test('reports another picker error as FILE_READ_FAILED', async () => {
     pick.mockRejectedValue(createNativeError('NULL_PRESENTER'));
 
-    await expect(pickFile()).rejects.toHaveProperty('code', 'FILE_READ_FAILED');
+    await expect(pickFile()).rejects.toMatchObject({
+      code: 'FILE_READ_FAILED',
+    });
   });
 
   test('refuses a reported size above maxBytes without copying', async () => {
     selectFile('{}', MAX_BYTES + 1);
 
-    await expect(pickFile()).rejects.toHaveProperty('code', 'FILE_TOO_LARGE');
+    await expect(pickFile()).rejects.toMatchObject({ code: 'FILE_TOO_LARGE' });
     expect(keepLocalCopy).not.toHaveBeenCalled();
   });
 
@@ -104,10 +106,10 @@ describe('pickTextFile', () => {
     ['Windows-1252', 'FILE_NOT_UTF8', Buffer.from('"Größe"', 'latin1')],
     ['UTF-16 with a BOM', 'FILE_NOT_UTF8', Buffer.from('\ufeff{}', 'utf16le')],
     ['UTF-16 without a BOM', 'FILE_NOT_UTF8', Buffer.from('{}', 'utf16le')],
-  ])('reports %s as %s', async (description, expected, contents) => {
+  ])('reports %s as %s', async (_, expected, contents) => {
     selectFile(contents);
 
-    await expect(pickFile()).rejects.toHaveProperty('code', expected);
+    await expect(pickFile()).rejects.toMatchObject({ code: expected });
   });
 
   test.each([
@@ -116,7 +118,7 @@ describe('pickTextFile', () => {
   ])('reports the copy error "%s" as %s', async (copyError, expected) => {
     keepLocalCopy.mockResolvedValue([{ status: 'error', copyError }]);
 
-    await expect(pickFile()).rejects.toHaveProperty('code', expected);
+    await expect(pickFile()).rejects.toMatchObject({ code: expected });
   });
 
   test('does not mistake an I/O error for a wrong encoding', async () => {
@@ -124,13 +126,15 @@ describe('pickTextFile', () => {
       .spyOn(nativeFileSystem, 'readFile')
       .mockRejectedValue(createNativeError('EUNSPECIFIED'));
 
-    await expect(pickFile()).rejects.toHaveProperty('code', 'FILE_READ_FAILED');
+    await expect(pickFile()).rejects.toMatchObject({
+      code: 'FILE_READ_FAILED',
+    });
   });
 
   test.each([
     ['a readable', '{}'],
     ['an unreadable', [0xff]],
-  ])('deletes the copy of %s file', async (description, contents) => {
+  ])('deletes the copy of %s file', async (_, contents) => {
     selectFile(contents);
 
     await Promise.allSettled([pickFile()]);
@@ -177,10 +181,9 @@ describe('writeExport', () => {
       .spyOn(nativeFileSystem, 'writeFile')
       .mockRejectedValue(createNativeError('ENOSPC'));
 
-    await expect(files.writeExport('pack.json', '{}')).rejects.toHaveProperty(
-      'code',
-      'FILE_WRITE_FAILED',
-    );
+    await expect(files.writeExport('pack.json', '{}')).rejects.toMatchObject({
+      code: 'FILE_WRITE_FAILED',
+    });
   });
 });
 
@@ -242,7 +245,7 @@ describe('writePdfExport', () => {
 
     await expect(
       files.writePdfExport('record.pdf', HTML),
-    ).rejects.toHaveProperty('code', 'FILE_WRITE_FAILED');
+    ).rejects.toMatchObject({ code: 'FILE_WRITE_FAILED' });
     expect(storedFiles.size).toBe(0);
   });
 });

@@ -71,8 +71,7 @@ test('a request on Android is denied unless both permissions are granted', async
 test('a failure to open the settings is a CodedError', async () => {
   openSettings.mockRejectedValueOnce(new Error('Cannot open settings'));
 
-  await expect(permissions.openSettings()).rejects.toHaveProperty(
-    'code',
-    'UNEXPECTED',
-  );
+  await expect(permissions.openSettings()).rejects.toMatchObject({
+    code: 'UNEXPECTED',
+  });
 });

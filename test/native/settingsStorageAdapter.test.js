@@ -22,9 +22,8 @@ test.each(['getItem', 'setItem'])(
   async method => {
     AsyncStorage[method].mockRejectedValueOnce(new Error('disk is full'));
 
-    await expect(storage[method]('settings', '{}')).rejects.toHaveProperty(
-      'code',
-      'STORAGE_FAILED',
-    );
+    await expect(storage[method]('settings', '{}')).rejects.toMatchObject({
+      code: 'STORAGE_FAILED',
+    });
   },
 );

@@ -30,8 +30,7 @@ test.each([
 test('reports a failure as SHARE_FAILED', async () => {
   Share.open.mockRejectedValueOnce(new Error('No activity found'));
 
-  await expect(share.shareFile(FILE)).rejects.toHaveProperty(
-    'code',
-    'SHARE_FAILED',
-  );
+  await expect(share.shareFile(FILE)).rejects.toMatchObject({
+    code: 'SHARE_FAILED',
+  });
 });

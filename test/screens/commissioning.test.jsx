@@ -5,11 +5,10 @@ import {
   PROFILE_NAME,
   STORAGE_ERROR,
   completeTransfer,
-  createSecondBoard,
   getButton,
   getField,
   getSharedFile,
-  leaveForTab,
+  navigateToTab,
   openLog,
   openReview,
   openTab,
@@ -22,6 +21,7 @@ import {
   waitForReview,
   waitForText,
 } from '../support/app';
+import { createSecondBoard } from '../support/boards';
 
 const RECORD_LABEL = 'Share commissioning record';
 const SITE = 'Harbour Road 4';
@@ -46,16 +46,24 @@ async function commissionNextPack(board) {
 }
 
 describe('record', () => {
-  test('is shared as a PDF with the site and the identity of the board', async () => {
-    const board = createJbdBoard({ model: 'SP04S034', barcode: 'JB0042' });
-    const app = await startInRecordForm({ board });
+  test('is shared as a PDF with the site', async () => {
+    const app = await startInRecordForm();
 
     await pressButton('Share PDF');
 
-    const { mimeType, text } = getSharedFile(app);
-    expect(mimeType).toBe('application/pdf');
-    expect(text).toContain(SITE);
-    expect(text).toMatch(/SP04S034.*JB0042/s);
+    expect(getSharedFile(app)).toMatchObject({
+      mimeType: 'application/pdf',
+      text: expect.stringContaining(SITE),
+    });
+  });
+
+  test('has the identity of the board', async () => {
+    const board = createJbdBoard({ model: 'SP04S034', barcode: 'JB0042' });
+    const app = await startAfterTransfer({ board });
+
+    await shareRecord();
+
+    expect(getSharedFile(app).text).toMatch(/SP04S034.*JB0042/s);
   });
 
   test('is the same from the log after the profile is edited', async () => {
@@ -63,7 +71,7 @@ describe('record', () => {
     await pressButton('Share PDF');
     const expectedFile = getSharedFile(app);
     app.files.exportedFiles.clear();
-    await leaveForTab('Profiles');
+    await navigateToTab('Profiles');
     await pressButton(PROFILE_NAME);
     await typeText('Name', 'Edited');
     await typeText('Charge over-current', '42');

@@ -5,7 +5,6 @@ import {
   STORAGE_ERROR,
   advanceTime,
   connectBoard,
-  createSecondBoard,
   doubleTapButton,
   getButton,
   getField,
@@ -17,6 +16,7 @@ import {
   typeText,
   waitForText,
 } from '../support/app';
+import { createSecondBoard } from '../support/boards';
 
 async function startUnansweredAttempt() {
   const board = createJbdBoard();

@@ -4,7 +4,6 @@ import { ErrorCode } from '../../src/domain/errors';
 import {
   FIRST_SCAN_REPORT_MS,
   advanceTime,
-  createSecondBoard,
   getButton,
   installApp,
   listTexts,
@@ -13,6 +12,7 @@ import {
   simulateEvent,
   startApp,
 } from '../support/app';
+import { createSecondBoard } from '../support/boards';
 
 const NO_DEVICES_TEXT =
   'No devices found. Power on the BMS and keep within range.';

@@ -9,11 +9,11 @@ import {
   getSharedFile,
   pressButton,
   pressRole,
-  setCellUnderVoltage,
   simulateEvent,
   startConnected,
   waitForText,
 } from '../support/app';
+import { setCellUnderVoltage } from '../support/boards';
 
 const POLL_PERIOD_MS = 1000;
 const DIP_EVENT_TEXT = /cell 7 at 2\.480 V/;
@@ -38,9 +38,14 @@ function getCellChart() {
 }
 
 describe('alarm events', () => {
-  test('a dip for a single poll is named, also after a restart', async () => {
-    const app = await startAfterDip();
+  test('a dip for a single poll is named', async () => {
+    await startAfterDip();
+
     expect(screen.getByText(DIP_EVENT_TEXT)).toBeOnTheScreen();
+  });
+
+  test('an event survives a restart', async () => {
+    const app = await startAfterDip();
 
     await app.restart();
     await connectBoard(app.board);

@@ -11,12 +11,12 @@ import {
   getAccessibleGroup,
   getButton,
   pressButton,
-  setCellUnderVoltage,
   setForeground,
   startAfterTransfer,
   startConnected,
   waitForText,
 } from '../support/app';
+import { setCellUnderVoltage } from '../support/boards';
 import { buildCellVoltages } from '../support/buildStatus';
 
 const STALE_TITLE = 'Readings are stale';
@@ -97,7 +97,7 @@ describe('readings', () => {
 });
 
 describe('alarms', () => {
-  test('a fault names the cell and its voltage', async () => {
+  test('a fault has the error colour', async () => {
     const board = createJbdBoard();
     setCellUnderVoltage(board, true);
 
@@ -106,6 +106,14 @@ describe('alarms', () => {
     expect(screen.getByText('Cell under-voltage')).toHaveStyle({
       color: lightColors.error,
     });
+  });
+
+  test('a fault names the cell and its voltage', async () => {
+    const board = createJbdBoard();
+    setCellUnderVoltage(board, true);
+
+    await startConnected({ board });
+
     expect(screen.getByText('Cell 7 is at 2.480 V.')).toBeOnTheScreen();
   });
 
@@ -143,7 +151,7 @@ describe('staleness', () => {
     ['Daly', createDalyBoard],
   ])(
     'a healthy %s board is never stale at a 5 s interval',
-    async (maker, createBoard) => {
+    async (_, createBoard) => {
       await startConnected({
         board: createBoard(),
         settings: { pollIntervalS: 5 },

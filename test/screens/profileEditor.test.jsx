@@ -145,7 +145,7 @@ describe('unsaved changes', () => {
   test.each([
     ['the back button', () => pressButton('Back')],
     ['the native swipe', swipeBack],
-  ])('%s asks before it discards them', async (name, leaveScreen) => {
+  ])('%s asks before it discards them', async (_, leaveScreen) => {
     await startInEditor();
     await typeText('Name', 'Edited');
 

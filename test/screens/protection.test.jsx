@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createJkBoard } from '../../dev/simulator';
 import {
-  JbdRegister,
   PROFILE_NAME,
   completeTransfer,
   getAccessibleGroup,
@@ -12,6 +11,7 @@ import {
   waitForReview,
   waitForText,
 } from '../support/app';
+import { JbdRegister } from '../support/boards';
 
 const COMPARE_LABEL = 'Compare with a profile';
 

@@ -19,16 +19,21 @@ async function startAfterReadConfig(options) {
   return app;
 }
 
-test('the editor opens with the values of the board and an inferred chemistry', async () => {
+test('the editor opens with the values of the board', async () => {
   await startAfterReadConfig();
 
   expect(getField('Cell over-voltage')).toHaveDisplayValue('3.75');
+});
+
+test('the editor says that the chemistry is inferred', async () => {
+  await startAfterReadConfig();
+
   expect(
     screen.getByText(/^The chemistry, LFP, is inferred/),
   ).toBeOnTheScreen();
 });
 
-test('an edit survives a restart and writes no parameter', async () => {
+test('an edit survives a restart', async () => {
   const app = await startAfterReadConfig();
   await typeText('Charge over-current', '42');
   await pressButton('Save');
@@ -38,6 +43,15 @@ test('an edit survives a restart and writes no parameter', async () => {
   await pressButton(app.board.name);
 
   expect(getField('Charge over-current')).toHaveDisplayValue('42');
+});
+
+test('saving an edit writes no parameter', async () => {
+  const app = await startAfterReadConfig();
+
+  await typeText('Charge over-current', '42');
+  await pressButton('Save');
+  await advanceTime(10000);
+
   expect(app.board.parameterWrites).toEqual([]);
 });
 

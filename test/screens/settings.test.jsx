@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 import {
   STORAGE_ERROR,
   advanceTime,
-  countJbdPolls,
   getAccessibleGroup,
   getField,
-  leaveForTab,
+  navigateToTab,
   openTab,
   pressButton,
   pressRole,
@@ -14,6 +13,7 @@ import {
   startInEditor,
   startInReview,
 } from '../support/app';
+import { countJbdPolls } from '../support/boards';
 
 const FAHRENHEIT = { settings: { tempUnit: 'F' } };
 
@@ -46,7 +46,7 @@ test.each([
   'an interval of %s polls the connected board %d times in 12 s',
   async (name, expectedCount) => {
     const { board } = await startConnected();
-    await leaveForTab('Settings');
+    await navigateToTab('Settings');
     await pressRole('radio', name);
     await advanceTime(1000);
 

@@ -7,7 +7,7 @@ import {
   getButton,
   getField,
   getSharedFile,
-  leaveForTab,
+  navigateToTab,
   openTab,
   pressButton,
   pressRole,
@@ -53,7 +53,7 @@ describe('list', () => {
     await connectBoard(board);
 
     await pressButton('Save Snapshot');
-    await leaveForTab('Snapshots');
+    await navigateToTab('Snapshots');
 
     expect(screen.getByRole('heading', { name: board.name })).toBeOnTheScreen();
     expect(screen.getByText('82 % · 53.1 V · −12.4 A')).toBeOnTheScreen();

@@ -2,17 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { ErrorCode } from '../../src/domain/errors';
 import {
   CONFIRMATION_LABEL,
-  JbdRegister,
   STORAGE_ERROR,
   advanceTime,
   completeTransfer,
   confirmAndSend,
   connectBoard,
-  countJbdPolls,
-  createSecondBoard,
   doubleTapButton,
   getButton,
-  leaveForTab,
+  navigateToTab,
   openReview,
   pressButton,
   pressRole,
@@ -23,6 +20,11 @@ import {
   waitForReview,
   waitForText,
 } from '../support/app';
+import {
+  JbdRegister,
+  countJbdPolls,
+  createSecondBoard,
+} from '../support/boards';
 
 const PARTIAL_TITLE = 'The device may hold partial settings';
 
@@ -65,6 +67,21 @@ describe('a running transfer', () => {
     expect(keepAwake.isActive).toBe(false);
   });
 
+  test.each([
+    ['Success', 'success', null],
+    ['Failed', 'error', 'disconnect'],
+  ])(
+    'signals %s with the %s haptic',
+    async (resultTitle, expectedType, faultType) => {
+      const { board, haptics } = await startSending();
+
+      board.setFault(faultType);
+      await waitForText(resultTitle);
+
+      expect(haptics.triggeredTypes.at(-1)).toBe(expectedType);
+    },
+  );
+
   test('pauses polling', async () => {
     const { board } = await startSending();
 
@@ -77,7 +94,7 @@ describe('a running transfer', () => {
   test.each([
     ['the back button', () => pressButton('Back')],
     ['the native swipe', swipeBack],
-  ])('blocks %s', async (name, leaveScreen) => {
+  ])('blocks %s', async (_, leaveScreen) => {
     await startSending();
 
     await leaveScreen();
@@ -171,10 +188,15 @@ describe('after the app is killed before the save', () => {
     return app;
   }
 
-  test('the next start shows the notice and a failed log', async () => {
-    const app = await startAfterKill();
+  test('the next start shows the notice', async () => {
+    await startAfterKill();
 
     expect(screen.getByText(new RegExp(PARTIAL_TITLE))).toBeOnTheScreen();
+  });
+
+  test('the next start marks the log as failed', async () => {
+    const app = await startAfterKill();
+
     expect(await readLogs(app)).toMatchObject([
       { state: 'failed', error: ErrorCode.APP_TERMINATED },
     ]);
@@ -194,7 +216,7 @@ describe('after the app is killed before the save', () => {
     await openReview();
 
     await completeTransfer();
-    await leaveForTab('Devices');
+    await navigateToTab('Devices');
 
     expect(screen.queryByText(new RegExp(PARTIAL_TITLE))).not.toBeOnTheScreen();
   });
@@ -206,7 +228,7 @@ describe('after the app is killed before the save', () => {
     await openReview();
 
     await completeTransfer();
-    await leaveForTab('Devices');
+    await navigateToTab('Devices');
 
     expect(screen.getByText(new RegExp(PARTIAL_TITLE))).toBeOnTheScreen();
   });

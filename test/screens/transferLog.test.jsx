@@ -4,13 +4,11 @@ import {
   PROFILE_NAME,
   completeTransfer,
   connectBoard,
-  createSecondBoard,
   deleteProfile,
   getAccessibleGroup,
   getButton,
-  leaveForTab,
+  navigateToTab,
   listTexts,
-  listWriteFrames,
   openLog,
   openReview,
   openTab,
@@ -20,6 +18,7 @@ import {
   startConnected,
   waitForReview,
 } from '../support/app';
+import { createSecondBoard, listWriteRequests } from '../support/boards';
 
 const RESTORE_LABEL = 'Restore previous settings';
 
@@ -32,14 +31,14 @@ async function restoreSettings() {
 describe('Transfers', () => {
   test('an open tab shows a new attempt', async () => {
     const { board } = await startConnected();
-    await leaveForTab('Transfers');
+    await navigateToTab('Transfers');
     expect(screen.getByText('No transfers yet')).toBeOnTheScreen();
     await openTab('Devices');
     await pressButton(board.name);
 
     await openReview();
     await completeTransfer();
-    await leaveForTab('Transfers');
+    await navigateToTab('Transfers');
 
     expect(getButton(board.name)).toHaveTextContent(
       new RegExp(`Success.*${PROFILE_NAME}`),
@@ -52,14 +51,14 @@ describe('Transfers', () => {
     await waitForReview();
     await completeTransfer();
 
-    await leaveForTab('Transfers');
+    await navigateToTab('Transfers');
 
     expect(listTexts(/^(Success|Failed)$/)).toEqual(['Success', 'Failed']);
   });
 
   test('the detail keeps its values after the profile is deleted', async () => {
     const { board } = await startAfterTransfer();
-    await leaveForTab('Profiles');
+    await navigateToTab('Profiles');
     await deleteProfile();
 
     await openLog(board);
@@ -101,13 +100,13 @@ describe('restore', () => {
   test('from the log writes to the device of the log, not to the connected one', async () => {
     const secondBoard = createSecondBoard();
     const { board } = await startAfterTransfer({ otherBoards: [secondBoard] });
-    await leaveForTab('Devices');
+    await navigateToTab('Devices');
     await connectBoard(secondBoard);
     await openLog(board);
 
     await restoreSettings();
 
     expect(board.getSavedRegisters()).toEqual(FACTORY_REGISTERS);
-    expect(listWriteFrames(secondBoard)).toEqual([]);
+    expect(listWriteRequests(secondBoard)).toEqual([]);
   });
 });

@@ -6,12 +6,10 @@ import {
 } from '../../dev/simulator';
 import {
   CONFIRMATION_LABEL,
-  JbdRegister,
   completeTransfer,
   doubleTapButton,
   getButton,
   getSharedFile,
-  listWriteFrames,
   pressButton,
   pressRole,
   shareRecord,
@@ -22,6 +20,7 @@ import {
   waitForReview,
   waitForText,
 } from '../support/app';
+import { JbdRegister, listWriteRequests } from '../support/boards';
 import { buildProfile } from '../support/buildProfile';
 
 function createProfileOptions(overrides) {
@@ -34,10 +33,15 @@ function getConfirmation() {
 
 describe('diff', () => {
   test('lowering charge over-temperature from 70 to 45 °C moves its release to 40 °C', async () => {
-    const { board } = await startInReview();
+    await startInReview();
+
     expect(
       screen.getByLabelText('Charge over-temp. release from 60 °C to 40 °C'),
     ).toBeOnTheScreen();
+  });
+
+  test('the release that moved is saved on the board', async () => {
+    const { board } = await startInReview();
 
     await completeTransfer();
 
@@ -114,13 +118,13 @@ describe('refusals', () => {
     ['JK02_24S', () => createJkBoard({ variant: 'JK02_24S' })],
   ])(
     'a %s board is read-only and receives no write frame',
-    async (name, createBoard) => {
+    async (_, createBoard) => {
       const { board } = await startInReview({ board: createBoard() });
 
       expect(
         screen.getByText('This board is read-only in Cellwright'),
       ).toBeOnTheScreen();
-      expect(listWriteFrames(board)).toEqual([]);
+      expect(listWriteRequests(board)).toEqual([]);
     },
   );
 });
@@ -145,20 +149,39 @@ describe('unsupported parameters', () => {
     );
   });
 
-  test('that the user leaves out are listed in the diff, the result and the record', async () => {
-    const omittedLabels = /Pack over-voltage, .*Short circuit/;
-    const app = await startInReview({
-      board: createJkBoard({ settingsPasscode: '' }),
+  describe('that the user leaves out', () => {
+    const OMITTED_LABELS = /Pack over-voltage, .*Short circuit/;
+
+    async function startAfterOmitting() {
+      const app = await startInReview({
+        board: createJkBoard({ settingsPasscode: '' }),
+      });
+      await pressButton(/^Leave out/);
+      return app;
+    }
+
+    test('are listed in the diff', async () => {
+      await startAfterOmitting();
+
+      expect(screen.getByText(OMITTED_LABELS)).toBeOnTheScreen();
     });
 
-    await pressButton(/^Leave out/);
-    expect(screen.getByText(omittedLabels)).toBeOnTheScreen();
+    test('are listed in the result', async () => {
+      await startAfterOmitting();
 
-    await completeTransfer();
-    expect(screen.getByText(omittedLabels)).toBeOnTheScreen();
+      await completeTransfer();
 
-    await shareRecord();
-    expect(getSharedFile(app).text).toMatch(omittedLabels);
+      expect(screen.getByText(OMITTED_LABELS)).toBeOnTheScreen();
+    });
+
+    test('are listed in the record', async () => {
+      const app = await startAfterOmitting();
+      await completeTransfer();
+
+      await shareRecord();
+
+      expect(getSharedFile(app).text).toMatch(OMITTED_LABELS);
+    });
   });
 });
 

@@ -4,9 +4,7 @@ import { createSnapshotRepository } from '../../src/database/snapshotRepository'
 import { getAlarmCause } from '../../src/domain/status/alarmText';
 import { recordAlarmEvents } from '../../src/services/alarmRecording';
 import { buildCellVoltages, buildReading } from '../support/buildStatus';
-import { createMigratedDatabase } from '../support/createDatabase';
-
-const PAGE = { limit: 100, offset: 0 };
+import { createMigratedDatabase, FIRST_PAGE } from '../support/createDatabase';
 
 let eventRepository;
 let snapshotRepository;
@@ -30,8 +28,8 @@ async function recordStarts(timesS, overrides) {
   }
 }
 
-const listEvents = () => eventRepository.listByDevice('van', PAGE);
-const listSnapshots = () => snapshotRepository.listByDevice('van', PAGE);
+const listEvents = () => eventRepository.listByDevice('van', FIRST_PAGE);
+const listSnapshots = () => snapshotRepository.listByDevice('van', FIRST_PAGE);
 
 test('an event names the cell and its voltage', async () => {
   await recordStarts([0]);

@@ -1,17 +1,17 @@
 import { createJbdBoard, createJkBoard } from '../../dev/simulator';
 import { scanForDevices } from '../../src/services/deviceScan';
-import {
-  createHarness,
-  installFakeClock,
-  runUntilSettled,
-} from '../bms/linkHarness';
+import { installFakeClock, runUntilSettled } from '../support/fakeClock';
+import { createLinkHarness } from '../support/linkHarness';
 
 installFakeClock();
 
 function startScan() {
-  const harness = createHarness(createJbdBoard({ name: 'Van', rssi: -90 }), {
-    otherBoards: [createJkBoard({ rssi: -40 })],
-  });
+  const harness = createLinkHarness(
+    createJbdBoard({ name: 'Van', rssi: -90 }),
+    {
+      otherBoards: [createJkBoard({ rssi: -40 })],
+    },
+  );
   const onResults = jest.fn();
   return {
     ...harness,

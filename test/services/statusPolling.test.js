@@ -1,8 +1,9 @@
 import { pairs } from 'd3-array';
 import { createJbdBoard } from '../../dev/simulator';
 import { startStatusPolling } from '../../src/services/statusPolling';
-import { connectBoard, installFakeClock } from '../bms/linkHarness';
-import { SIMULATORS } from '../bms/simulators';
+import { installFakeClock } from '../support/fakeClock';
+import { connectLink } from '../support/linkHarness';
+import { SIMULATORS } from '../support/simulators';
 
 installFakeClock();
 
@@ -10,7 +11,7 @@ async function startPolling({
   board = createJbdBoard(),
   pollPeriodMs = 1000,
 } = {}) {
-  const { link } = await connectBoard(board);
+  const { link } = await connectLink(board);
   const callbacks = { onReading: jest.fn(), onStale: jest.fn() };
   const stopPolling = startStatusPolling(link, { pollPeriodMs, ...callbacks });
   return { board, stopPolling, ...callbacks };

@@ -1,12 +1,15 @@
 import { createJbdBoard, createJkBoard } from '../../dev/simulator';
-import { installFakeClock } from '../bms/linkHarness';
-import { FAMILIES, getExpectedRegisters } from '../faults/families';
 import { buildProfile } from '../support/buildProfile';
+import { installFakeClock } from '../support/fakeClock';
 import { createTransferHarness } from '../support/transferHarness';
+import {
+  WRITABLE_FAMILIES,
+  getExpectedRegisters,
+} from '../support/writableFamilies';
 
 installFakeClock();
 
-describe.each(FAMILIES)('$name', family => {
+describe.each(WRITABLE_FAMILIES)('$name', family => {
   const { profile } = family;
   let harness;
 
@@ -94,7 +97,7 @@ test('restores values that no valid profile can hold', async () => {
   const harness = await createTransferHarness(board);
   const { id } = await harness.transferProfile(buildProfile());
 
-  await harness.restoreLog(id);
+  await harness.restoreFromLog(id);
 
   expect(board.getSavedRegisters()).toEqual(originalRegisters);
 });

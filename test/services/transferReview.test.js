@@ -7,12 +7,14 @@ import { createProfileFromDevice } from '../../src/domain/profile/profileFromDev
 import { suggestMissingParams } from '../../src/domain/profile/templates';
 import { describePlanIssue } from '../../src/utils/planMessages';
 import {
+  createSecondBoard,
   injectFaultAt,
-  installFakeClock,
+  JbdRegister,
   listWriteRequests,
-} from '../bms/linkHarness';
-import { SIMULATORS } from '../bms/simulators';
+} from '../support/boards';
 import { buildProfile } from '../support/buildProfile';
+import { installFakeClock } from '../support/fakeClock';
+import { SIMULATORS } from '../support/simulators';
 import { createTransferHarness } from '../support/transferHarness';
 
 installFakeClock();
@@ -127,8 +129,7 @@ test.each(SIMULATORS.filter(({ isWritable }) => isWritable))(
 
 test('fails if the board refuses the limit that implies its chemistry', async () => {
   const harness = await createTransferHarness(createJbdBoard());
-  const cellOverVoltageRegister = 0x24;
-  injectFaultAt(harness.board, cellOverVoltageRegister, 'refusal', 2);
+  injectFaultAt(harness.board, JbdRegister.CELL_OVER_VOLTAGE, 'refusal', 2);
 
   await expect(harness.reviewProfile(buildProfile())).rejects.toMatchObject({
     code: 'REQUEST_REJECTED',
@@ -140,12 +141,11 @@ test('refuses to restore the log of another device', async () => {
     createJbdBoard({ name: 'Van' }),
   );
   const log = await transferProfile(buildProfile());
-  const harness = await createTransferHarness(
-    createJbdBoard({ id: 'A4:C1:38:00:00:02' }),
-    { database },
-  );
+  const harness = await createTransferHarness(createSecondBoard(), {
+    database,
+  });
 
-  const { plan } = await harness.reviewLog(log.id);
+  const { plan } = await harness.reviewRestoreFromLog(log.id);
 
   expect(plan.errors).toEqual([{ type: 'otherDevice', deviceName: 'Van' }]);
 });

@@ -58,7 +58,7 @@ export function buildDeviceSettings({ values, ranges, ...overrides } = {}) {
 }
 
 /** The overrides for a board that lacks `keys`. */
-export function removeSettings(...keys) {
+export function buildAbsentSettings(...keys) {
   const entries = Object.fromEntries(keys.map(key => [key, undefined]));
   return { values: entries, ranges: entries };
 }

@@ -2,6 +2,8 @@ import initSqlJs from 'sql.js';
 import { createSqlDatabase } from '../../dev/adapters/sqlDatabase';
 import { migrateDatabase } from '../../src/database/migrateDatabase';
 
+export const FIRST_PAGE = { limit: 100, offset: 0 };
+
 export async function createEmptyDatabase() {
   return createSqlDatabase(await initSqlJs());
 }

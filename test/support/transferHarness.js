@@ -4,7 +4,6 @@ import {
   createSimulatedRadio,
   JK_SETTINGS_PASSCODE,
 } from '../../dev/simulator';
-import { omitSettings } from '../../src/domain/transfer/targetSettings';
 import { createServices } from '../../src/services/createServices';
 import { loadStoredData } from '../../src/services/startup';
 import {
@@ -12,21 +11,16 @@ import {
   executeTransfer,
 } from '../../src/services/transferExecution';
 import {
-  planReview,
+  omitReviewParams,
   reviewProfileTransfer,
   reviewRestore,
 } from '../../src/services/transferReview';
-import { runUntilSettled } from '../bms/linkHarness';
 import { createEmptyDatabase } from './createDatabase';
+import { runUntilSettled } from './fakeClock';
 
 function omitUnsupportedParams(review) {
   const error = review.plan.errors.find(({ type }) => type === 'unsupported');
-  return error
-    ? planReview({
-        ...review,
-        targetSettings: omitSettings(review.targetSettings, error.keys),
-      })
-    : review;
+  return error ? omitReviewParams(review, error.keys) : review;
 }
 
 /**
@@ -83,7 +77,7 @@ export async function createTransferHarness(
     return omitUnsupportedParams(await reviewProfile(profile));
   }
 
-  function reviewLog(logId) {
+  function reviewRestoreFromLog(logId) {
     return runUntilSettled(reviewRestore(services, device, logId));
   }
 
@@ -122,11 +116,12 @@ export async function createTransferHarness(
     readParams: () => runUntilSettled(services.link.readParams()),
     reviewProfile,
     reviewSupportedParams,
-    reviewLog,
+    reviewRestoreFromLog,
     startSend,
     sendReview,
     transferProfile: async profile =>
       sendReview(await reviewSupportedParams(profile), { profile }),
-    restoreLog: async logId => sendReview(await reviewLog(logId)),
+    restoreFromLog: async logId =>
+      sendReview(await reviewRestoreFromLog(logId)),
   };
 }

@@ -2,7 +2,7 @@ import {
   getDeviceName,
   listIdentityFields,
 } from '../../src/utils/formatDevice';
-import { buildDevice } from '../support/buildLog';
+import { buildDevice } from '../support/buildDevice';
 
 test.each([
   [{ nickname: 'Van', name: 'JBD' }, 'Van'],

@@ -1,6 +1,6 @@
 import { describePlanIssue } from '../../src/utils/planMessages';
-import { removeSettings } from '../support/buildDeviceSettings';
-import { buildReview } from '../support/buildLog';
+import { buildAbsentSettings } from '../support/buildDeviceSettings';
+import { buildReview } from '../support/buildReview';
 
 function describeFirstIssue(options, tempUnit = 'C') {
   const { errors, warnings } = buildReview(options).plan;
@@ -16,7 +16,7 @@ test.each([
     /LTO.*3\.650 V is outside.*1\.500 V to 2\.900 V.*set wrongly/,
   ],
   [
-    removeSettings('packOverVoltV', 'shortCircuitA'),
+    buildAbsentSettings('packOverVoltV', 'shortCircuitA'),
     /2 parameters.*Pack over-voltage, Short circuit/,
   ],
   [{ values: { cellOverVoltV: 4.2 } }, /set up for NMC.*are for LFP/],

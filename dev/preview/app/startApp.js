@@ -30,7 +30,7 @@ function preventClickAfterLongPress() {
 }
 
 /** Returns a function that ends the run as a killed process ends. */
-function runApp(rootTag, allAdapters, boards) {
+function runApp(rootTag, allAdapters) {
   const { adapters, revoke } = createRevocableAdapters(allAdapters);
   const application = AppRegistry.runApplication(appName, {
     rootTag,
@@ -40,8 +40,7 @@ function runApp(rootTag, allAdapters, boards) {
     revoke();
     application.unmount();
     allAdapters.keepAwake.deactivate();
-    allAdapters.ble.stopScan();
-    Object.values(boards).forEach(({ id }) => allAdapters.ble.disconnect(id));
+    allAdapters.ble.releaseAll();
   };
 }
 
@@ -60,11 +59,11 @@ export async function startApp(rootElement, { isPersistent }) {
 
   preventClickAfterLongPress();
   AppRegistry.registerComponent(appName, () => App);
-  let terminateApp = runApp(rootElement, adapters, boards);
+  let terminateApp = runApp(rootElement, adapters);
 
   function restartApp() {
     terminateApp();
-    terminateApp = runApp(rootElement, adapters, boards);
+    terminateApp = runApp(rootElement, adapters);
   }
 
   window.cellwright = {

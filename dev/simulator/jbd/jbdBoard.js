@@ -12,7 +12,7 @@ const DEFAULT_OPTIONS = {
   model: 'JBD-SP16S020-L16S-100A',
   generation: 'register',
   answersChipType: true,
-  unitFlag: false,
+  hasUnitFlag: false,
   serviceUuid: 'ff00',
   isAsleep: false,
   boardPassword: null,

@@ -36,7 +36,8 @@ export function createJbdFirmware(
   { peripheral, registers, takeReading },
   options,
 ) {
-  const { chipType, answersChipType, unitFlag, boardPassword, model } = options;
+  const { chipType, answersChipType, hasUnitFlag, boardPassword, model } =
+    options;
   const hasBlockAccess = options.generation === 'block';
   const texts = [MANUFACTURER, model, options.barcode];
   const { readBlock, writeBlock } = createBlockAccess(registers, texts);
@@ -69,8 +70,8 @@ export function createJbdFirmware(
           data: encodeBasicInfo(takeReading(), {
             manufactureDate: registers.get(Register.MANUFACTURE_DATE),
             firmwareVersion: hasBlockAccess ? 0x41 : 0x25,
-            unitFlag,
-            isExtended: hasBlockAccess || unitFlag,
+            hasUnitFlag,
+            isExtended: hasBlockAccess || hasUnitFlag,
           }),
         };
       case Command.CELL_VOLTAGES:

@@ -44,15 +44,15 @@ export function convertToDecikelvin(temperatureC) {
 /** The data of register 0x03. */
 export function encodeBasicInfo(
   reading,
-  { manufactureDate, firmwareVersion, unitFlag, isExtended },
+  { manufactureDate, firmwareVersion, hasUnitFlag, isExtended },
 ) {
-  const countsPerUnit = unitFlag ? 10 : 100;
+  const countsPerUnit = hasUnitFlag ? 10 : 100;
   const remainingCapacity = reading.remainingCapacityAh * countsPerUnit;
   const capacity = reading.capacityAh * countsPerUnit;
   const warningBits = 0;
   const balanceCurrentMa = 0;
   const extension = [
-    unitFlag ? UNIT_FLAG_BYTE : 0,
+    hasUnitFlag ? UNIT_FLAG_BYTE : 0,
     ...encodeWords([
       warningBits,
       capacity,

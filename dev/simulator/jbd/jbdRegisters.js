@@ -14,11 +14,11 @@ const BALANCING_BIT = 2;
 const UNIT_FLAG_BIT = 12;
 
 /** The raw words of registers 0x10 to 0x3F on a new board. */
-export function createFactoryRegisters({ pack, chipType, unitFlag }) {
+export function createFactoryRegisters({ pack, chipType, hasUnitFlag }) {
   const { cellCount, capacityAh } = pack;
   const cell = CELL_VOLTAGES_BY_CHEMISTRY[pack.chemistry];
   const isTiChip = chipType === 0;
-  const scaleCurrent = value => Math.round(value * (unitFlag ? 10 : 100));
+  const scaleCurrent = value => Math.round(value * (hasUnitFlag ? 10 : 100));
   const scaleToPack = cellMv => Math.round((cellMv * cellCount) / 10);
   const interpolateCellMv = fraction =>
     Math.round(
@@ -55,9 +55,9 @@ export function createFactoryRegisters({ pack, chipType, unitFlag }) {
     0x29: 0x10000 - scaleCurrent(110), // Discharge over-current, negative
     [Register.BALANCE_START]: cell.balanceStartMv,
     [Register.BALANCE_DELTA]: 30,
-    0x2c: (isTiChip ? 1 : 2) * (unitFlag ? 10 : 1), // Shunt: 0.1 or 0.2 mΩ
+    0x2c: (isTiChip ? 1 : 2) * (hasUnitFlag ? 10 : 1), // Shunt: 0.1 or 0.2 mΩ
     0x2d: createMaskWord(
-      unitFlag ? [...functionBits, UNIT_FLAG_BIT] : functionBits,
+      hasUnitFlag ? [...functionBits, UNIT_FLAG_BIT] : functionBits,
     ),
     0x2e: 2 ** pack.temperaturesC.length - 1, // Probe enable mask
     0x2f: cellCount,

@@ -48,7 +48,6 @@ export function createJkBoard({
     serialNumber: createSerialNumber(identity.id),
     devicePasscode: '8642',
     settingsPasscode: JK_SETTINGS_PASSCODE,
-    onInvalidWrite: 'reject',
     serviceUuids: ['ffe0', 'fee7'],
     manufacturerData: [
       ...MANUFACTURER_DATA_PREFIX,

@@ -21,7 +21,7 @@ const FIRST_VERSION_REPEATING_DEVICE_INFO = 14;
 
 export function createJkFirmware(hardware, options) {
   const { peripheral, registers, replyLatencyMs } = hardware;
-  const { variant, onInvalidWrite } = options;
+  const { variant } = options;
   const repeatsDeviceInfo =
     parseFloat(options.softwareVersion) >= FIRST_VERSION_REPEATING_DEVICE_INFO;
   const receivedReadCommands = new Set();
@@ -69,11 +69,8 @@ export function createJkFirmware(hardware, options) {
       return false;
     }
     const nextValues = { ...registers.getAll(), [register]: value };
-    if (
-      onInvalidWrite !== 'accept' &&
-      hasOrderViolation(nextValues, register)
-    ) {
-      return onInvalidWrite === 'discard';
+    if (hasOrderViolation(nextValues, register)) {
+      return false;
     }
     storeParameter(register, value);
     return true;

@@ -31,5 +31,5 @@ export const DALY_FAMILY = {
   hasGenericEvidence: advertisement =>
     hasKnownCompanyId(advertisement) || hasDataMarker(advertisement),
   probe: probeDaly,
-  probeAfterSilence: probeDalyVariants,
+  probeAfterTimeout: probeDalyVariants,
 };

@@ -1,4 +1,5 @@
 import { CodedError, ErrorCode } from '../../domain/errors';
+import { MAX_CELL_COUNT } from '../../domain/parameters';
 import { decodeAlarmBits } from '../alarmBits';
 import {
   decodeLabel,
@@ -35,7 +36,6 @@ const Register = {
 const SOFTWARE_VERSION_RANGE = [0, 16];
 const HARDWARE_VERSION_RANGE = [16, 32];
 
-const MAX_CELL_COUNT = 32;
 const MAX_PROBE_COUNT = 8;
 const MAX_ACQUISITION_BOARD_COUNT = 3;
 const UNIMPLEMENTED_WORD = 0xffff;

@@ -1,7 +1,7 @@
 import { advertisesService, createGattLayout } from '../gatt';
-import { hasModuleData } from './address';
 import { probeJbd, probeLockedJbd } from './driver';
 import { FRAME_FORMATS } from './frameCodec';
+import { hasModuleData } from './radioAddress';
 
 const STANDARD_GATT = { service: 'ff00', notify: 'ff01', write: 'ff02' };
 const DH04_GATT = { service: 'fff0', notify: 'fff1', write: 'fff2' };
@@ -24,5 +24,5 @@ export const JBD_FAMILY = {
   hasGenericEvidence: advertisement =>
     advertisesService(advertisement, STANDARD_GATT.service),
   probe: probeJbd,
-  probeAfterSilence: probeLockedJbd,
+  probeAfterTimeout: probeLockedJbd,
 };

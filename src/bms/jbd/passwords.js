@@ -1,7 +1,6 @@
 import { CodedError, ErrorCode } from '../../domain/errors';
 import { encodeText, isPrintableText } from '../bytes';
 import { PROBE_TIMEOUT_MS } from '../requestQueue';
-import { listAddresses } from './address';
 import {
   DEFAULT_APP_KEY_REQUEST,
   PASSWORD_LENGTH,
@@ -11,6 +10,7 @@ import {
   createModulePasswordRequest,
   createPasswordRequest,
 } from './frameCodec';
+import { listRadioAddresses } from './radioAddress';
 
 const ModuleResult = { ACCEPTED: 0, REJECTED: 1, NO_PASSWORD: 2 };
 
@@ -87,7 +87,7 @@ export async function unlockModule(
 
   // A module that rejects the default app key takes the owner's secret as its key.
   const usesAppKey = reply.result === ModuleResult.REJECTED;
-  const addresses = listAddresses(deviceRecord);
+  const addresses = listRadioAddresses(deviceRecord);
   if (!usesAppKey && addresses.length === 0) {
     throw new CodedError(
       ErrorCode.ADDRESS_UNKNOWN,

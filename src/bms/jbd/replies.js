@@ -26,7 +26,7 @@ export async function sendChecked(channel, request) {
  * names no index, so it may answer an earlier read.
  */
 export async function readIfPresent(channel, request) {
-  for (let refusalCount = 0; refusalCount < 2; refusalCount++) {
+  for (let refusalCount = 0; refusalCount < 2; refusalCount += 1) {
     const reply = await channel.send(request);
     if (!ABSENT_STATUSES.includes(reply.status)) {
       assertAccepted(request, reply);

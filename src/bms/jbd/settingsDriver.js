@@ -26,8 +26,9 @@ function listAddresses(fields) {
 }
 
 /**
- * The ×10 flag of the settings has a single source. Status reports the capacity
- * too, so a factor of 10 between the two shows that the unit is not known.
+ * No capture confirms the ×10 flag of the settings. `basicInfo` also holds the
+ * capacity, so a factor of 10 between the two means that `unitStep` is wrong
+ * in one of them.
  */
 function hasUnitConflict(config, basicInfo) {
   const capacitiesAh = [config.capacityAh, basicInfo.capacityAh];
@@ -45,7 +46,8 @@ export function createSettingsDriver(channel, factoryMode, getBasicInfo) {
   let openWriteWords = null;
 
   async function runWithReadAccess(read) {
-    // Silence selects a generation, so detection repeats until a read succeeds.
+    // A probe timeout can select the wrong `access`, so detection repeats until
+    // a successful read sets `layout`.
     if (!layout) {
       access = await detectParameterAccess(channel);
     }

@@ -1,4 +1,5 @@
 import { CodedError, ErrorCode } from '../../domain/errors';
+import { MAX_CELL_COUNT } from '../../domain/parameters';
 import { decodeAlarmBits } from '../alarmBits';
 import {
   createView,
@@ -33,8 +34,8 @@ const ExtensionOffset = { HUMIDITY: 0, WARNING_BITS: 1 };
 const CHARGE_FET_BIT = 0;
 const DISCHARGE_FET_BIT = 1;
 const UNIT_FLAG_BIT = 7;
-const MAX_CELL_COUNT = 32;
-// Below the high byte of a cell voltage, which register 0x04 has at this offset.
+// At Offset.PROBE_COUNT, a cell voltage reply holds the high byte of a voltage,
+// which exceeds this value from 1.28 V.
 const MAX_RECOGNIZED_PROBE_COUNT = 4;
 const ABSENT_PROBE_WORDS = [0x0000, 0xffff];
 

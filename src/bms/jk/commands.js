@@ -93,7 +93,7 @@ export function createCommands(channel) {
     if (!hasUnansweredRequest) {
       return bytes;
     }
-    for (let count = 0; count < MAX_CONFIRMATION_COUNT; count++) {
+    for (let count = 0; count < MAX_CONFIRMATION_COUNT; count += 1) {
       const previousBytes = bytes;
       bytes = await requestSettings();
       if (hasEqualSettings(previousBytes, bytes)) {

@@ -1,4 +1,5 @@
 import { CodedError, ErrorCode } from '../../domain/errors';
+import { MAX_CELL_COUNT } from '../../domain/parameters';
 import { createDeviceSettings } from '../deviceSettings';
 import { createUnwritableKeyError } from '../linkErrors';
 import { createReadingCache } from '../readingCache';
@@ -13,8 +14,6 @@ import {
 } from './deviceInfoCodec';
 import { ORDER_RULES, decodeSettings } from './settingsCodec';
 import { decodeStatus } from './statusCodec';
-
-const MAX_CELL_COUNT = 32;
 
 function createDriver(channel, { identity, passcode, promptForPasscode }) {
   const variant = selectVariant(identity);

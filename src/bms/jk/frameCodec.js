@@ -15,7 +15,7 @@ export const Command = { READ_SETTINGS: 0x96, READ_DEVICE_INFO: 0x97 };
 
 /**
  * After a lost notification, the next frame fills up the 300 bytes, and the
- * 8-bit checksum accepts 1 in 256 of those. Its header reveals it.
+ * 8-bit checksum accepts 1 in 256 of those. Such a frame has a second header.
  */
 function containsSecondHeader(bytes) {
   return [DATA_HEADER, COMMAND_HEADER].some(header =>

@@ -49,7 +49,7 @@ const LAYOUTS = {
   },
 };
 
-export const ALARMS = {
+export const ALARM_KEYS_BY_BIT = {
   0: 'balanceLeadResistance',
   1: 'fetOverTemperature',
   2: 'cellCountMismatch',
@@ -110,7 +110,10 @@ function decodeLayout(bytes, { cellSlotCount, alarmBitCount, offsets }) {
     chargeFetOn: bytes[offsets.chargeFet] === 1,
     dischargeFetOn: bytes[offsets.dischargeFet] === 1,
     isBalancing: bytes[offsets.balanceAction] !== 0,
-    alarms: decodeAlarmBits(readBits(offsets.alarmBits, alarmBitCount), ALARMS),
+    alarms: decodeAlarmBits(
+      readBits(offsets.alarmBits, alarmBitCount),
+      ALARM_KEYS_BY_BIT,
+    ),
     balancingCellNumbers: [],
     cycleCount: readUint32(offsets.cycleCount),
     remainingCapacityAh: scaleRaw(readUint32(offsets.remainingCapacity), 0.001),

@@ -6,7 +6,7 @@ import { convertTemperature } from '../formatValue';
  * settings; a limit that they lack is left out.
  */
 export function listTrends(values, tempUnit) {
-  const convert = valueC =>
+  const convertToDisplayUnit = valueC =>
     valueC === undefined ? undefined : convertTemperature(valueC, tempUnit);
   const trends = [
     {
@@ -55,12 +55,12 @@ export function listTrends(values, tempUnit) {
         {
           label: 'Highest',
           color: 'primary',
-          getValue: status => convert(max(status.temperaturesC)),
+          getValue: status => convertToDisplayUnit(max(status.temperaturesC)),
         },
         {
           label: 'Lowest',
           color: 'warning',
-          getValue: status => convert(min(status.temperaturesC)),
+          getValue: status => convertToDisplayUnit(min(status.temperaturesC)),
         },
       ],
       limits: [
@@ -68,7 +68,7 @@ export function listTrends(values, tempUnit) {
         values.chargeUnderTempC,
         values.chargeOverTempC,
         values.dischargeOverTempC,
-      ].map(convert),
+      ].map(convertToDisplayUnit),
     },
   ];
   return trends.map(trend => ({

@@ -13,8 +13,8 @@ const DROP_NOISE_MV = 4;
 const MIN_EXCESS_MV = 10;
 const OUTLIER_RATIO = 1.5;
 
-function findCurrentStep(window) {
-  const [before, beforeEdge, , afterEdge, after] = window.map(
+function findCurrentStep(readingWindow) {
+  const [before, beforeEdge, , afterEdge, after] = readingWindow.map(
     ({ status }) => status,
   );
   const stepA = Math.abs(after.currentA - before.currentA);
@@ -25,7 +25,7 @@ function findCurrentStep(window) {
     isSteady(before, beforeEdge) &&
     isSteady(after, afterEdge) &&
     before.cellVoltagesV.length === after.cellVoltagesV.length &&
-    !pairs(window, hasGapBetween).includes(true);
+    !pairs(readingWindow, hasGapBetween).includes(true);
   return isUsable ? { before, after, stepA } : null;
 }
 
@@ -37,19 +37,22 @@ function compareCellDrops({ before, after, stepA }) {
   const cellIndex = maxIndex(dropsMv);
   const dropMv = dropsMv[cellIndex];
   const otherDropMv = median(dropsMv.filter((_, index) => index !== cellIndex));
-  const figures = { stepA, dropMv, otherDropMv };
+  const measurements = { stepA, dropMv, otherDropMv };
 
   const isOutlier =
     otherDropMv > 0 &&
     dropMv >= OUTLIER_RATIO * otherDropMv &&
     dropMv - otherDropMv >= MIN_EXCESS_MV;
   if (isOutlier) {
-    return { verdict: 'outlier', cellNumber: cellIndex + 1, ...figures };
+    return { verdict: 'outlier', cellNumber: cellIndex + 1, ...measurements };
   }
   // Otherwise noise could be hiding a cell with twice the resistance.
   const isConclusive =
     dropMv + DROP_NOISE_MV < 2 * (otherDropMv - DROP_NOISE_MV);
-  return { verdict: isConclusive ? 'uniform' : 'stepTooSmall', ...figures };
+  return {
+    verdict: isConclusive ? 'uniform' : 'stepTooSmall',
+    ...measurements,
+  };
 }
 
 /**

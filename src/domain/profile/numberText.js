@@ -8,6 +8,11 @@ const AMBIGUOUS_UNITS = ['A', 'Ah'];
 // normalize() takes quadratic time on a long run of combining marks.
 const MAX_TEXT_LENGTH = 100;
 
+// Arabic-Indic digits start at U+0660 and U+06F0, both multiples of 16.
+function parseArabicDigit(digit) {
+  return digit.charCodeAt(0) % 16;
+}
+
 function normalizeNumberText(text, unit) {
   if (text.length > MAX_TEXT_LENGTH) {
     return '';
@@ -17,7 +22,7 @@ function normalizeNumberText(text, unit) {
     .trim()
     .replace(new RegExp(`${unit}$`, 'i'), '')
     .trim()
-    .replace(/[٠-٩۰-۹]/g, digit => digit.charCodeAt(0) % 16)
+    .replace(/[٠-٩۰-۹]/g, parseArabicDigit)
     .replace(/[−–]/, '-')
     .replace(/[,٫]/g, '.')
     .replace(/^(\d{1,2})[ '’](\d{3})$/, '$1$2');

@@ -1,12 +1,12 @@
 import { CHEMISTRIES, CHEMISTRY_NAMES } from '../chemistry';
 import { formatNumber } from '../formatValue';
-import { PARAMETERS, roundValue } from '../parameters';
+import { MAX_CELL_COUNT, PARAMETERS, roundValue } from '../parameters';
 
 export const PROFILE_SCHEMA_VERSION = 1;
 export const MAX_NOTES_LENGTH = 500;
 
 const PACK_TOLERANCE_V = 0.5;
-const CELL_COUNT_RANGE = { min: 1, max: 32 };
+const CELL_COUNT_RANGE = { min: 1, max: MAX_CELL_COUNT };
 const RANGES_BY_UNIT = {
   cells: CELL_COUNT_RANGE,
   Ah: { min: 1, max: 2000 },

@@ -94,10 +94,10 @@ export function describeAlarms(status, tempUnit) {
     )
     .map((alarm, index) => {
       const cause = getAlarmCause(alarm.key, status, tempUnit);
-      const isFirstFault = index === 0 && alarm.severity !== 'notice';
+      const isPrimaryAlarm = index === 0 && alarm.severity !== 'notice';
       const sentences = [
         cause && `${cause.subject} is at ${cause.value}.`,
-        isFirstFault && describeOpenSwitches(status),
+        isPrimaryAlarm && describeOpenSwitches(status),
       ];
       return { ...alarm, detail: sentences.filter(Boolean).join(' ') };
     });

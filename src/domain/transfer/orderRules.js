@@ -40,18 +40,16 @@ function listCommonRules(values) {
 
 /** Returns the common rules and `boardRules` that `values` violates. */
 export function findViolatedRules(values, boardRules) {
-  return [...listCommonRules(values), ...boardRules]
-    .filter(
-      ({ lowerKey, upperKey }) => lowerKey in values && upperKey in values,
-    )
-    .filter(({ lowerKey, upperKey, allowEqual }) => {
+  return [...listCommonRules(values), ...boardRules].filter(
+    ({ lowerKey, upperKey, allowEqual }) => {
       const difference = compareValues(
         lowerKey,
         values[lowerKey],
         values[upperKey],
       );
       return allowEqual ? difference > 0 : difference >= 0;
-    });
+    },
+  );
 }
 
 /**

@@ -1,5 +1,5 @@
 import { State } from 'react-native-ble-plx';
-import { CodedError, ErrorCode } from '../../domain/errors';
+import { CodedError, ERROR_CODES_BY_RADIO_STATE } from '../../domain/errors';
 
 const RADIO_STATE_TIMEOUT_MS = 5000;
 
@@ -10,12 +10,6 @@ const RADIO_STATES = {
   [State.Unsupported]: 'unsupported',
   [State.Resetting]: 'unknown',
   [State.Unknown]: 'unknown',
-};
-
-const ERROR_CODES = {
-  off: ErrorCode.BLUETOOTH_OFF,
-  unauthorized: ErrorCode.PERMISSION_DENIED,
-  unsupported: ErrorCode.BLUETOOTH_UNSUPPORTED,
 };
 
 /** Reports the present state asynchronously, then each change. Returns an unsubscribe function. */
@@ -54,7 +48,7 @@ export async function waitForRadio(manager) {
   }
   if (radioState !== 'on') {
     throw new CodedError(
-      ERROR_CODES[radioState],
+      ERROR_CODES_BY_RADIO_STATE[radioState],
       `Radio state is ${radioState}`,
     );
   }

@@ -1,6 +1,7 @@
 import { max, range } from 'd3-array';
 import Papa from 'papaparse';
 import { getAlarm } from '../../domain/alarms';
+import { formatOnOff } from '../../domain/formatValue';
 import { formatIsoTime } from '../../utils/formatDate';
 
 // Excel reads a file as UTF-8 only if it starts with a BOM.
@@ -13,15 +14,15 @@ const STATUS_COLUMNS = [
   ['State of charge (%)', status => status.socPct],
   ['Pack voltage (V)', status => status.packVoltageV],
   ['Current (A)', status => status.currentA],
-  ['Charge switch', status => (status.chargeFetOn ? 'on' : 'off')],
-  ['Discharge switch', status => (status.dischargeFetOn ? 'on' : 'off')],
+  ['Charge switch', status => formatOnOff(status.chargeFetOn)],
+  ['Discharge switch', status => formatOnOff(status.dischargeFetOn)],
   [
     'Alarms',
     status => status.alarms.map(key => getAlarm(key).label).join('; '),
   ],
   ['Cycles', status => status.cycleCount],
   ['Remaining capacity (Ah)', status => status.remainingCapacityAh],
-  ['Balancing', status => (status.isBalancing ? 'on' : 'off')],
+  ['Balancing', status => formatOnOff(status.isBalancing)],
   ['Switch temperature (°C)', status => status.mosfetTemperatureC],
 ];
 

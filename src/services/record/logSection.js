@@ -1,5 +1,5 @@
 import { lightColors as colors } from '../../config/colors';
-import { formatCount, formatSetting } from '../../domain/formatValue';
+import { formatCount, formatOptionalSetting } from '../../domain/formatValue';
 import { compareValues, getSetting } from '../../domain/parameters';
 import { listLogRows } from '../../domain/transfer/transferLog';
 import {
@@ -13,6 +13,7 @@ import { markup } from './markup';
 import { renderReadings } from './readingsSection';
 import {
   formatLogTime,
+  getResultLabel,
   getSourceName,
   renderFields,
   renderHeader,
@@ -44,15 +45,13 @@ function isAtDeviceStep({ key, requested, target }) {
 
 function renderRow(row) {
   const { key, before, requested, readBack, outcome } = row;
-  const formatValue = value =>
-    value === null ? '–' : formatSetting(key, value);
   const { label, color } = OUTCOME_STYLES[outcome];
   return markup`
     <tr>
       <td>${getSetting(key).label}${isAtDeviceStep(row) && ' (set to a step of the device)'}</td>
-      <td>${formatValue(before)}</td>
-      <td>${formatValue(requested)}</td>
-      <td><b>${formatValue(readBack)}</b></td>
+      <td>${formatOptionalSetting(key, before)}</td>
+      <td>${formatOptionalSetting(key, requested)}</td>
+      <td><b>${formatOptionalSetting(key, readBack)}</b></td>
       <td style="color: ${colors[color]}">${label}</td>
     </tr>`;
 }
@@ -71,7 +70,7 @@ export function renderLogSection(log, detailFields = [], signatures = null) {
   ];
   return markup`
     <section>
-      ${renderHeader({ title: device.name, subtitle: formatLogTime(log), verdict: isSuccess ? 'Verified' : 'Failed', isSuccess })}
+      ${renderHeader({ title: device.name, subtitle: formatLogTime(log), verdict: getResultLabel(log), isSuccess })}
       ${renderFields([...deviceFields, ...detailFields])}
       ${renderStatement(isSuccess ? 'success' : 'error', describeResult(log))}
       ${omittedKeys.length > 0 && renderStatement('warning', `Not supported by this board and left out: ${formatLabels(omittedKeys)}.`)}

@@ -1,5 +1,9 @@
 import { lightColors as colors } from '../../config/colors';
-import { formatNumber, formatTemperature } from '../../domain/formatValue';
+import {
+  formatNumber,
+  formatOnOff,
+  formatTemperature,
+} from '../../domain/formatValue';
 import { describeAlarms } from '../../domain/status/alarmText';
 import { layOutCellBars, rateCells } from '../../domain/status/cellChart';
 import { summarizeCells } from '../../domain/status/statusSummary';
@@ -43,7 +47,6 @@ function renderCellChart(status) {
 }
 
 function listReadingFields(status) {
-  const formatSwitch = isOn => (isOn ? 'on' : 'off');
   const alarms = describeAlarms(status, 'C').filter(
     ({ severity }) => severity !== 'notice',
   );
@@ -60,7 +63,7 @@ function listReadingFields(status) {
     ],
     [
       'Charge / discharge',
-      `${formatSwitch(status.chargeFetOn)} / ${formatSwitch(status.dischargeFetOn)}`,
+      `${formatOnOff(status.chargeFetOn)} / ${formatOnOff(status.dischargeFetOn)}`,
     ],
     ['Alarms', alarms.map(({ label }) => label).join(', ') || 'None'],
   ];

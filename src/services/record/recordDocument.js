@@ -5,6 +5,7 @@ import { renderLogSection } from './logSection';
 import { markup } from './markup';
 import {
   formatLogTime,
+  getResultLabel,
   getSourceName,
   listDetailFields,
   renderFields,
@@ -22,7 +23,7 @@ function renderSummaryRow(log, index) {
       <td><b>${log.device.name}</b><br>${log.device.serialNumber ?? log.deviceId}</td>
       <td>${getSourceName(log)}</td>
       <td>${formatLogTime(log)}</td>
-      <td><b style="color: ${isSuccess ? colors.success : colors.error}">${isSuccess ? 'Verified' : 'Failed'}</b><br>${omittedCount > 0 && `${omittedCount} not applied`}</td>
+      <td><b style="color: ${isSuccess ? colors.success : colors.error}">${getResultLabel(log)}</b><br>${omittedCount > 0 && `${omittedCount} not applied`}</td>
     </tr>`;
 }
 

@@ -15,6 +15,10 @@ export function getSourceName({ profileName }) {
   return profileName ?? 'Previous settings, restored';
 }
 
+export function getResultLabel({ state }) {
+  return state === 'success' ? 'Verified' : 'Failed';
+}
+
 export function listDetailFields(recordDetails) {
   return RECORD_FIELDS.map(({ key, label }) => [
     label,

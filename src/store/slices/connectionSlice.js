@@ -55,6 +55,7 @@ export const submitPasscode =
     passcodePrompt.submitPasscode(passcode);
   };
 
+/** Makes the polling listener poll before the read occupies the request queue. */
 export const announceSettingsRead = createAction(
   'connection/announceSettingsRead',
 );

@@ -26,12 +26,13 @@ const COMPARATORS = {
 
 const adapter = createEntityAdapter();
 
-export const { selectAll: selectProfiles, selectById: selectProfile } =
-  adapter.getSelectors(state => state.profiles);
+const selectors = adapter.getSelectors(state => state.profiles);
+
+export const selectProfile = selectors.selectById;
 
 /** `{profile, nameKey}` for each profile, by `sortOrder`: 'name' or 'date'. */
 export const selectProfileIndex = createSelector(
-  [selectProfiles, (state, sortOrder) => sortOrder],
+  [selectors.selectAll, (state, sortOrder) => sortOrder],
   (profiles, sortOrder) =>
     sort(profiles, COMPARATORS[sortOrder]).map(profile => ({
       profile,
@@ -40,7 +41,7 @@ export const selectProfileIndex = createSelector(
 );
 
 async function insertProfile(fields, { getState, extra }) {
-  const existingNames = selectProfiles(getState()).map(({ name }) => name);
+  const existingNames = selectors.selectAll(getState()).map(({ name }) => name);
   const now = new Date().toISOString();
   const profile = {
     sourceDeviceId: null,

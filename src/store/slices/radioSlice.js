@@ -1,5 +1,9 @@
 import { createSlice, isRejected } from '@reduxjs/toolkit';
-import { CodedError, ErrorCode } from '../../domain/errors';
+import {
+  CodedError,
+  ERROR_CODES_BY_RADIO_STATE,
+  ErrorCode,
+} from '../../domain/errors';
 import { createThunk } from '../createThunk';
 
 export const checkPermission = createThunk(
@@ -39,7 +43,7 @@ export const radioSlice = createSlice({
       }),
 });
 
-export const { setPermission, setRadioState } = radioSlice.actions;
+const { setPermission, setRadioState } = radioSlice.actions;
 
 export const subscribeRadioState =
   () =>
@@ -58,12 +62,6 @@ export const requirePermission =
       );
     }
   };
-
-const ERROR_CODES_BY_RADIO_STATE = {
-  off: ErrorCode.BLUETOOTH_OFF,
-  unauthorized: ErrorCode.PERMISSION_DENIED,
-  unsupported: ErrorCode.BLUETOOTH_UNSUPPORTED,
-};
 
 /** The error code of what prevents any use of Bluetooth, or null. */
 export function selectRadioErrorCode({ radio }) {

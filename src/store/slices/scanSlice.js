@@ -7,7 +7,7 @@ import { setForeground } from './appSlice';
 import { selectKnownDevice, updateDevice } from './devicesSlice';
 import { checkPermission, requirePermission } from './radioSlice';
 
-// The radio slice shows these for as long as they hold.
+// `selectRadioErrorCode` reports these while the cause lasts, so `error` omits them.
 const RADIO_ERROR_CODES = [
   ErrorCode.BLUETOOTH_OFF,
   ErrorCode.PERMISSION_DENIED,

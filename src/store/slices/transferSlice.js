@@ -1,12 +1,11 @@
 import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
-import { omitSettings } from '../../domain/transfer/targetSettings';
 import { listRequiredConfirmations } from '../../domain/transfer/transferPlan';
 import {
   createPendingLog,
   executeTransfer,
 } from '../../services/transferExecution';
 import {
-  planReview,
+  omitReviewParams,
   reviewProfileTransfer,
   reviewRestore,
 } from '../../services/transferReview';
@@ -108,10 +107,7 @@ export const transferSlice = createSlice({
       if (review.plan.errors.length === 0) {
         return;
       }
-      state.review = planReview({
-        ...review,
-        targetSettings: omitSettings(review.targetSettings, keys),
-      });
+      state.review = omitReviewParams(review, keys);
       state.confirmations = {};
     },
     toggleConfirmation(state, { payload: name }) {

@@ -6,7 +6,7 @@ import {
   decodeStatus,
 } from '../../../src/bms/daly/registerCodec';
 import { getAlarm } from '../../../src/domain/alarms';
-import { parseHex } from '../frames';
+import { parseHex } from '../../support/frames';
 
 const FIRST_PASSCODE_REGISTER = 0xc9;
 

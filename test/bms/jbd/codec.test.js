@@ -13,7 +13,8 @@ import {
   decodeBasicInfo,
   decodeCounters,
 } from '../../../src/bms/jbd/statusCodec';
-import { parseHex } from '../frames';
+import { assertProperty } from '../../support/arbitraries';
+import { parseHex } from '../../support/frames';
 
 const TI_BOARD = {
   usesBlocks: false,
@@ -195,10 +196,10 @@ describe('settings', () => {
       unitStep: fc.constantFrom(0.01, 0.1),
       shuntMilliohm: fc.constantFrom(0.1, 0.3, 25),
     });
-    const property = fc.property(
-      boardArbitrary,
-      fc.nat(0xffff),
-      (board, word) => {
+
+    assertProperty(
+      fc.tuple(boardArbitrary, fc.nat(0xffff)),
+      ([board, word]) => {
         const words = listFields(board).flatMap(field => {
           const { values, ranges } = decodeWord(field.address, word, board);
           return field.key in ranges
@@ -208,8 +209,7 @@ describe('settings', () => {
 
         expect(new Set(words)).toEqual(new Set([word]));
       },
+      500,
     );
-
-    fc.assert(property, { seed: 20240918, numRuns: 500 });
   });
 });

@@ -1,18 +1,17 @@
 import { createJbdBoard } from '../../../dev/simulator';
 import { encodeReply } from '../../../dev/simulator/jbd/jbdFrames';
 import {
-  connectBoard,
-  createHarness,
   injectFaultAt,
-  installFakeClock,
   interceptReplies,
   listWriteRequests,
-} from '../linkHarness';
+} from '../../support/boards';
+import { installFakeClock } from '../../support/fakeClock';
+import { connectLink, createLinkHarness } from '../../support/linkHarness';
 
 installFakeClock();
 
 async function readSettings(board) {
-  const { call } = await connectBoard(board);
+  const { call } = await connectLink(board);
   return call.readParams();
 }
 
@@ -25,7 +24,7 @@ function createBoardWithout(register, status = 0x80) {
 }
 
 test('connects to a sleeping board that ignores the first request', async () => {
-  const { connect } = createHarness(createJbdBoard({ isAsleep: true }));
+  const { connect } = createLinkHarness(createJbdBoard({ isAsleep: true }));
 
   expect(await connect({ maker: 'JBD' })).toEqual({
     maker: 'JBD',
@@ -34,7 +33,7 @@ test('connects to a sleeping board that ignores the first request', async () => 
 });
 
 test('reports no model if the board refuses the read', async () => {
-  const { call } = await connectBoard(createBoardWithout(0x05));
+  const { call } = await connectLink(createBoardWithout(0x05));
 
   expect(await call.readIdentity()).toEqual({
     model: null,
@@ -44,7 +43,7 @@ test('reports no model if the board refuses the read', async () => {
 });
 
 test('reports no counters if the board keeps none', async () => {
-  const { call } = await connectBoard(createBoardWithout(0xaa));
+  const { call } = await connectLink(createBoardWithout(0xaa));
 
   expect(await call.readCounters()).toBeNull();
 });
@@ -82,7 +81,7 @@ describe.each(['register', 'block'])('%s generation', generation => {
   });
 
   test('writes one delay without changing the other in its register', async () => {
-    const { board, writeValues } = await connectBoard(
+    const { board, writeValues } = await connectLink(
       createJbdBoard({ generation }),
     );
 
@@ -112,7 +111,7 @@ describe('per-register board', () => {
   });
 
   test('does not write a register that the board lacks', async () => {
-    const { writeValues } = await connectBoard(createBoardWithout(0x2b));
+    const { writeValues } = await connectLink(createBoardWithout(0x2b));
 
     await expect(writeValues({ balanceDeltaMv: 15 })).rejects.toMatchObject({
       code: 'WRITE_NOT_ALLOWED',
@@ -123,7 +122,7 @@ describe('per-register board', () => {
     ['is unreadable', () => createBoardWithout(0x2d)],
     [
       'contradicts the status',
-      () => createJbdBoard({ unitFlag: true, registers: { 0x2d: 6 } }),
+      () => createJbdBoard({ hasUnitFlag: true, registers: { 0x2d: 6 } }),
     ],
   ])('omits currents if the unit flag %s', async (_, createBoard) => {
     const { values } = await readSettings(createBoard());
@@ -132,7 +131,7 @@ describe('per-register board', () => {
   });
 
   test('writes only the short-circuit code bits, into a fresh word', async () => {
-    const { board, call, writeValues } = await connectBoard(createJbdBoard());
+    const { board, call, writeValues } = await connectLink(createJbdBoard());
     await call.readParams();
     board.setRegister(0x38, 0x9d21);
 
@@ -185,7 +184,7 @@ describe('0xFA board', () => {
   });
 
   test('is detected again after its chip type request went unanswered', async () => {
-    const { board, call } = await connectBoard(createBoard());
+    const { board, call } = await connectLink(createBoard());
     board.scheduleFault({ type: 'noReply', count: 2 });
     await expect(call.readParams()).rejects.toMatchObject({
       code: 'REQUEST_REJECTED',
@@ -209,7 +208,7 @@ describe('board that replies with 0xA5 in place of the register', () => {
       notifyReply();
       setTimeout(notifyReply, 30);
     });
-    return connectBoard(board);
+    return connectLink(board);
   }
 
   test('does not confuse repeated status replies of equal length', async () => {

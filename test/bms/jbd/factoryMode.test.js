@@ -1,22 +1,18 @@
 import { createJbdBoard } from '../../../dev/simulator';
 import { encodeReply } from '../../../dev/simulator/jbd/jbdFrames';
 import {
-  connectBoard,
-  createHarness,
+  createSecondBoard,
   injectFaultAt,
-  installFakeClock,
+  JbdRegister,
   listWriteRequests,
-  runUntilSettled,
-} from '../linkHarness';
-
-const ENTER_REGISTER = 0x00;
-const EXIT_REGISTER = 0x01;
-const CELL_OVER_VOLTAGE_REGISTER = 0x24;
+} from '../../support/boards';
+import { installFakeClock, runUntilSettled } from '../../support/fakeClock';
+import { connectLink, createLinkHarness } from '../../support/linkHarness';
 
 installFakeClock();
 
 async function setUpLink(options) {
-  const harness = await connectBoard(createJbdBoard(), options);
+  const harness = await connectLink(createJbdBoard(), options);
   await harness.call.readParams();
   harness.board.clearRequests();
   return harness;
@@ -45,8 +41,8 @@ test('is left after a read without clearing the counters', async () => {
 });
 
 test.each([
-  ['the enter frame', ENTER_REGISTER],
-  ['a register read', CELL_OVER_VOLTAGE_REGISTER],
+  ['the enter frame', JbdRegister.ENTER_FACTORY_MODE],
+  ['a register read', JbdRegister.CELL_OVER_VOLTAGE],
 ])('is left when both replies to %s are lost', async (_, register) => {
   const { board, call } = await setUpLink();
   injectFaultAt(board, register, 'lostReply', 2);
@@ -60,7 +56,7 @@ test.each([
 
 test('is left when a stale refusal precedes the reply to the enter frame', async () => {
   const { board, call } = await setUpLink();
-  const refusal = encodeReply(ENTER_REGISTER, { status: 0x80 });
+  const refusal = encodeReply(JbdRegister.ENTER_FACTORY_MODE, { status: 0x80 });
   board.onRequest(() => board.peripheral.notify(refusal));
 
   await expect(call.beginWrite()).rejects.toMatchObject({
@@ -72,7 +68,7 @@ test('is left when a stale refusal precedes the reply to the enter frame', async
 
 test('is left when beginWrite fails', async () => {
   const { board, call } = await setUpLink();
-  injectFaultAt(board, ENTER_REGISTER, 'corruptFrame', 2);
+  injectFaultAt(board, JbdRegister.ENTER_FACTORY_MODE, 'corruptFrame', 2);
 
   await Promise.allSettled([call.beginWrite()]);
 
@@ -81,18 +77,18 @@ test('is left when beginWrite fails', async () => {
 
 test('is left without saving by abortWrite after a refused commit', async () => {
   const { board, call, writeValues } = await setUpLink();
-  injectFaultAt(board, EXIT_REGISTER, 'refusal');
+  injectFaultAt(board, JbdRegister.EXIT_FACTORY_MODE, 'refusal');
   await Promise.allSettled([writeValues({ cellOverVoltV: 3.65 })]);
 
   await call.abortWrite();
 
   expect(board.isInFactoryMode()).toBe(false);
-  expect(board.getSavedRegisters()[CELL_OVER_VOLTAGE_REGISTER]).toBe(3750);
+  expect(board.getSavedRegisters()[JbdRegister.CELL_OVER_VOLTAGE]).toBe(3750);
 });
 
 test('repeats a save with a lost reply only after the board has finished saving', async () => {
   const { board, writeValues } = await setUpLink();
-  injectFaultAt(board, EXIT_REGISTER, 'lostReply');
+  injectFaultAt(board, JbdRegister.EXIT_FACTORY_MODE, 'lostReply');
 
   await expect(writeValues({ cellOverVoltV: 3.65 })).resolves.toBeUndefined();
 });
@@ -109,7 +105,7 @@ test('is left when the app disconnects inside it', async () => {
 describe('after a failed exit', () => {
   async function failExit() {
     const harness = await setUpLink();
-    injectFaultAt(harness.board, EXIT_REGISTER, 'noReply', 2);
+    injectFaultAt(harness.board, JbdRegister.EXIT_FACTORY_MODE, 'noReply', 2);
     await harness.call.readParams();
     expect(harness.board.isInFactoryMode()).toBe(true);
     return harness;
@@ -154,7 +150,7 @@ describe('after a link dropped inside it', () => {
   test('is left by a new BmsLink that is given hasUnfinishedWrite', async () => {
     const { board } = await dropLinkInFactoryMode();
 
-    await createHarness(board).connect({ hasUnfinishedWrite: true });
+    await createLinkHarness(board).connect({ hasUnfinishedWrite: true });
 
     expect(board.isInFactoryMode()).toBe(false);
   });
@@ -170,7 +166,7 @@ describe('after a link dropped inside it', () => {
   });
 
   test('sends no exit to another board', async () => {
-    const otherBoard = createJbdBoard({ id: 'A4:C1:38:00:00:02' });
+    const otherBoard = createSecondBoard();
     const { connect } = await dropLinkInFactoryMode({
       otherBoards: [otherBoard],
     });
@@ -189,10 +185,10 @@ test('concurrent settings reads do not overlap', async () => {
   );
 
   expect(listWriteRequests(board).map(({ register }) => register)).toEqual([
-    ENTER_REGISTER,
-    EXIT_REGISTER,
-    ENTER_REGISTER,
-    EXIT_REGISTER,
+    JbdRegister.ENTER_FACTORY_MODE,
+    JbdRegister.EXIT_FACTORY_MODE,
+    JbdRegister.ENTER_FACTORY_MODE,
+    JbdRegister.EXIT_FACTORY_MODE,
   ]);
 });
 

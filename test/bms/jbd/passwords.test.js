@@ -1,19 +1,18 @@
 import { createJbdBoard } from '../../../dev/simulator';
 import { encodeReply } from '../../../dev/simulator/jbd/jbdFrames';
-import { listAddresses } from '../../../src/bms/jbd/address';
 import { createModulePasswordRequest } from '../../../src/bms/jbd/frameCodec';
+import { listRadioAddresses } from '../../../src/bms/jbd/radioAddress';
 import { serializeError } from '../../../src/domain/errors';
-import { parseHex } from '../frames';
 import {
-  connectBoard,
-  createHarness,
   injectFaultAt,
-  installFakeClock,
   interceptReplies,
-} from '../linkHarness';
+  JbdRegister,
+} from '../../support/boards';
+import { installFakeClock } from '../../support/fakeClock';
+import { parseHex } from '../../support/frames';
+import { connectLink, createLinkHarness } from '../../support/linkHarness';
 
 const PASSWORD = '246810';
-const PASSWORD_REGISTER = 0x06;
 const IOS_DEVICE_ID = '0b9c7d6e-5f41-4a32-9c10-7e8d9f0a1b2c';
 
 installFakeClock();
@@ -24,7 +23,7 @@ function listPrompts({ requestPasscode }) {
 
 describe('module password', () => {
   function setUpLink(passcodes, options) {
-    return createHarness(
+    return createLinkHarness(
       createJbdBoard({ modulePassword: PASSWORD, ...options }),
       { passcodes },
     );
@@ -37,7 +36,9 @@ describe('module password', () => {
       0xf0,
     );
 
-    expect(request.bytes).toEqual(parseHex('ff aa 18 06 10 00 f0 60 50 40 0e'));
+    expect(Buffer.from(request.bytes)).toEqual(
+      parseHex('ff aa 18 06 10 00 f0 60 50 40 0e'),
+    );
   });
 
   test.each(['111111', '12', 'ÄÖÜäöü'])(
@@ -83,7 +84,7 @@ describe('module password', () => {
     ['112233445566', ['112233445566', '665544332211']],
     ['7b0002ffff7d', []],
   ])('reads manufacturer data %s as addresses %j', (dataHex, expectedHex) => {
-    const addresses = listAddresses({
+    const addresses = listRadioAddresses({
       id: IOS_DEVICE_ID,
       manufacturerData: parseHex(dataHex),
     });
@@ -114,18 +115,18 @@ describe('module password', () => {
 
 describe('board password', () => {
   function setUpLink(passcodes) {
-    return connectBoard(createJbdBoard({ boardPassword: PASSWORD }), {
+    return connectLink(createJbdBoard({ boardPassword: PASSWORD }), {
       passcodes,
     });
   }
 
   test('is not sent to a board that grants factory mode', async () => {
-    const { board, call } = await connectBoard(createJbdBoard());
+    const { board, call } = await connectLink(createJbdBoard());
 
     await call.readParams();
 
     expect(board.requests.map(({ register }) => register)).not.toContain(
-      PASSWORD_REGISTER,
+      JbdRegister.PASSWORD,
     );
   });
 
@@ -165,7 +166,7 @@ describe('board password', () => {
 
   test('is absent from the error of its own request', async () => {
     const { board, call } = await setUpLink([PASSWORD]);
-    injectFaultAt(board, PASSWORD_REGISTER, 'noReply', 2);
+    injectFaultAt(board, JbdRegister.PASSWORD, 'noReply', 2);
 
     expect(await call.readParams().catch(serializeError)).toEqual({
       code: 'RESPONSE_TIMEOUT',

@@ -2,7 +2,7 @@ import { FRAME_FORMATS } from '../../../src/bms/jk/frameCodec';
 import { encodeWrite } from '../../../src/bms/jk/settingsCodec';
 import { decodeStatus } from '../../../src/bms/jk/statusCodec';
 import { getAlarm } from '../../../src/domain/alarms';
-import { formatHex, parseChunks, parseHex } from '../frames';
+import { formatHex, parseChunks, parseHex } from '../../support/frames';
 
 // One cell at 3.3 V, probes at 20 and 21 °C, and the JK02_32S marker.
 const STATUS_HEX_BY_OFFSET = {

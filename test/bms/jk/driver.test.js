@@ -1,11 +1,7 @@
 import { JK_SETTINGS_PASSCODE, createJkBoard } from '../../../dev/simulator';
-import {
-  connectBoard,
-  createHarness,
-  installFakeClock,
-  interceptReplies,
-  listWriteRequests,
-} from '../linkHarness';
+import { interceptReplies, listWriteRequests } from '../../support/boards';
+import { installFakeClock } from '../../support/fakeClock';
+import { connectLink, createLinkHarness } from '../../support/linkHarness';
 
 const SETTINGS_COMMAND = 0x96;
 const OVER_VOLTAGE_REGISTER = 0x04;
@@ -13,14 +9,14 @@ const OVER_VOLTAGE_REGISTER = 0x04;
 installFakeClock();
 
 function setUpLink(options, passcodes = [JK_SETTINGS_PASSCODE]) {
-  return connectBoard(createJkBoard(options), { passcodes });
+  return connectLink(createJkBoard(options), { passcodes });
 }
 
 describe('status', () => {
   test('needs no request while the stream runs', async () => {
     const { board, call } = await setUpLink();
 
-    for (let readCount = 0; readCount < 20; readCount++) {
+    for (let readCount = 0; readCount < 20; readCount += 1) {
       await call.readStatus();
     }
 
@@ -133,17 +129,27 @@ describe('settings', () => {
 });
 
 describe('settings passcode', () => {
-  test('a wrong one is asked for again and allows no write', async () => {
-    const { board, callbacks, writeValues } = await setUpLink({}, ['000000']);
+  test('a wrong one is asked for again', async () => {
+    const { callbacks, writeValues } = await setUpLink({}, [
+      '000000',
+      JK_SETTINGS_PASSCODE,
+    ]);
 
-    await expect(writeValues({ cellOverVoltV: 3.65 })).rejects.toMatchObject({
-      code: 'PASSCODE_CANCELLED',
-    });
+    await writeValues({ cellOverVoltV: 3.65 });
 
     expect(callbacks.requestPasscode).toHaveBeenLastCalledWith({
       scope: 'settings',
       isRetry: true,
     });
+  });
+
+  test('a wrong one allows no write', async () => {
+    const { board, writeValues } = await setUpLink({}, ['000000']);
+
+    await expect(writeValues({ cellOverVoltV: 3.65 })).rejects.toMatchObject({
+      code: 'PASSCODE_CANCELLED',
+    });
+
     expect(listWriteRequests(board)).toEqual([]);
   });
 
@@ -179,7 +185,7 @@ describe.each([
   { variant: 'JK02_32S', softwareVersion: '10.08' },
 ])('$variant frames with firmware $softwareVersion', options => {
   test('make the board read-only', async () => {
-    const { connect } = createHarness(createJkBoard(options));
+    const { connect } = createLinkHarness(createJkBoard(options));
 
     expect((await connect()).isWritable).toBe(false);
   });

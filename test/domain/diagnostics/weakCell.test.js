@@ -3,9 +3,10 @@ import fc from 'fast-check';
 import { createJbdBoard } from '../../../dev/simulator';
 import { findWeakCell } from '../../../src/domain/diagnostics/weakCell';
 import { startStatusPolling } from '../../../src/services/statusPolling';
-import { connectBoard, installFakeClock } from '../../bms/linkHarness';
 import { assertProperty } from '../../support/arbitraries';
 import { buildReading } from '../../support/buildStatus';
+import { installFakeClock } from '../../support/fakeClock';
+import { connectLink } from '../../support/linkHarness';
 
 const WEAK_CELL = { cellNumber: 7, resistanceFactor: 2 };
 
@@ -46,7 +47,7 @@ describe('with a simulated pack and ±2 mV of noise', () => {
       { verdict: 'noStep' },
     ],
   ])('%s', async (_, pack, expected) => {
-    const { link } = await connectBoard(
+    const { link } = await connectLink(
       createJbdBoard({ pack: { ...pack, noiseMv: 2 } }),
     );
     const readings = [];

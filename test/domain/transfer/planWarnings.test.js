@@ -1,4 +1,4 @@
-import { buildReview } from '../../support/buildLog';
+import { buildReview } from '../../support/buildReview';
 import { buildCellVoltages } from '../../support/buildStatus';
 
 function listWarnings(params, options) {

@@ -5,10 +5,10 @@ import {
 } from '../../../src/domain/transfer/targetSettings';
 import {
   buildDeviceSettings,
-  removeSettings,
+  buildAbsentSettings,
 } from '../../support/buildDeviceSettings';
-import { buildReview } from '../../support/buildLog';
 import { buildProfile } from '../../support/buildProfile';
+import { buildReview } from '../../support/buildReview';
 
 function resolveValues(params, board, interruptedKeys) {
   return resolveTargetSettings(
@@ -45,7 +45,7 @@ test.each([
 });
 
 test('includes no dependent setting that the board lacks', () => {
-  const board = removeSettings('chargeOverTempReleaseC');
+  const board = buildAbsentSettings('chargeOverTempReleaseC');
 
   expect(resolveValues({ chargeOverTempC: 50 }, board)).not.toHaveProperty(
     'chargeOverTempReleaseC',

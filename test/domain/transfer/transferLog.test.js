@@ -1,19 +1,11 @@
-import { recordDetailsSchema } from '../../../src/domain/transfer/recordDetails';
 import {
   findRecordDetails,
   isRestorable,
   listLogRows,
 } from '../../../src/domain/transfer/transferLog';
-import {
-  getStepStates,
-  getTransferProgress,
-} from '../../../src/domain/transfer/transferSteps';
-import { removeSettings } from '../../support/buildDeviceSettings';
-import {
-  buildInterruptedLog,
-  buildLog,
-  buildReview,
-} from '../../support/buildLog';
+import { buildAbsentSettings } from '../../support/buildDeviceSettings';
+import { buildInterruptedLog, buildLog } from '../../support/buildLog';
+import { buildReview } from '../../support/buildReview';
 
 function findRow(log, key) {
   return listLogRows(log).find(row => row.key === key);
@@ -58,7 +50,7 @@ test('a dependent setting has a row when it is written', () => {
 
 test('a parameter that was left out is omitted', () => {
   const review = buildReview({
-    board: removeSettings('shortCircuitA'),
+    board: buildAbsentSettings('shortCircuitA'),
     omittedKeys: ['shortCircuitA'],
   });
 
@@ -103,49 +95,4 @@ test('the record details come from the last log that has any', () => {
   );
 
   expect(findRecordDetails(logs)).toEqual({ site: 'B' });
-});
-
-test('record details are optional and trimmed', () => {
-  expect(recordDetailsSchema.validateSync({ site: ' Barn ' })).toEqual({
-    site: 'Barn',
-    customer: '',
-    technician: '',
-    notes: '',
-  });
-});
-
-test('the backup step is active until the log is stored', () => {
-  expect(getStepStates(null)).toEqual({
-    backup: 'active',
-    send: 'waiting',
-    verify: 'waiting',
-  });
-});
-
-test.each([
-  ['pending', 0, 'active', 'waiting'],
-  ['sending', 1, 'active', 'waiting'],
-  ['verifying', 1, 'done', 'active'],
-  ['success', 1, 'done', 'done'],
-  ['failed', 0, 'failed', 'waiting'],
-  ['failed', 1, 'done', 'failed'],
-])(
-  'a %s log with %p of 1 sent has the steps %s, %s',
-  (state, sentCount, send, verify) => {
-    expect(getStepStates(buildLog({ state, sentCount }))).toEqual({
-      backup: 'done',
-      send,
-      verify,
-    });
-  },
-);
-
-test.each([
-  [{ state: 'pending' }, 0],
-  [{ state: 'sending', sentCount: 0, changedParams: [] }, 0.15],
-  [{ state: 'sending', sentCount: 1 }, 0.75],
-  [{ state: 'verifying' }, 0.75],
-  [{ state: 'success' }, 1],
-])('the progress of %j is %p', (overrides, expected) => {
-  expect(getTransferProgress(buildLog(overrides))).toBeCloseTo(expected);
 });

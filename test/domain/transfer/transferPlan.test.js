@@ -6,10 +6,10 @@ import {
 } from '../../../src/domain/transfer/transferPlan';
 import {
   buildDeviceSettings,
-  removeSettings,
+  buildAbsentSettings,
 } from '../../support/buildDeviceSettings';
-import { buildReview } from '../../support/buildLog';
 import { buildProfile } from '../../support/buildProfile';
+import { buildReview } from '../../support/buildReview';
 import { buildStatus } from '../../support/buildStatus';
 
 function planParams(params, board) {
@@ -146,9 +146,9 @@ describe('errors', () => {
   });
 
   test('a parameter that the board lacks', () => {
-    expect(planParams({}, removeSettings('shortCircuitA')).errors).toEqual([
-      { type: 'unsupported', keys: ['shortCircuitA'] },
-    ]);
+    expect(planParams({}, buildAbsentSettings('shortCircuitA')).errors).toEqual(
+      [{ type: 'unsupported', keys: ['shortCircuitA'] }],
+    );
   });
 
   test.each([
@@ -168,7 +168,7 @@ describe('errors', () => {
   test('a refused plan has no changes to execute', () => {
     const plan = planParams(
       { balanceDeltaMv: 20 },
-      removeSettings('shortCircuitA'),
+      buildAbsentSettings('shortCircuitA'),
     );
 
     expect(plan).toMatchObject({ changes: [], opensWrite: false });

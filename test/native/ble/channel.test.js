@@ -53,7 +53,7 @@ test.each([
   ['the characteristic', { uuid: fullUUID('ffe2') }],
   ['the notify property', { isNotifiable: false }],
   ['a write property', READ_ONLY],
-])('returns null for a device without %s', async (description, overrides) => {
+])('returns null for a device without %s', async (_, overrides) => {
   characteristic = buildCharacteristic(overrides);
 
   expect(await connectChannel()).toBeNull();
@@ -140,19 +140,17 @@ describe('an open channel', () => {
   test('rejects a write with CONNECTION_LOST after the link drops', async () => {
     manager.emitDisconnect();
 
-    await expect(channel.write(FRAME)).rejects.toHaveProperty(
-      'code',
-      'CONNECTION_LOST',
-    );
+    await expect(channel.write(FRAME)).rejects.toMatchObject({
+      code: 'CONNECTION_LOST',
+    });
   });
 
   test('rejects a write when notifications could not be enabled', async () => {
     characteristic.emitError(BleErrorCode.CharacteristicNotifyChangeFailed);
 
-    await expect(channel.write(FRAME)).rejects.toHaveProperty(
-      'code',
-      'CONNECTION_FAILED',
-    );
+    await expect(channel.write(FRAME)).rejects.toMatchObject({
+      code: 'CONNECTION_FAILED',
+    });
   });
 
   test.each([
@@ -166,6 +164,8 @@ describe('an open channel', () => {
       createBleError(BleErrorCode[name]),
     );
 
-    await expect(channel.write(FRAME)).rejects.toHaveProperty('code', expected);
+    await expect(channel.write(FRAME)).rejects.toMatchObject({
+      code: expected,
+    });
   });
 });

@@ -103,7 +103,7 @@ describe.each([
     () => manager.device.discoverAllServicesAndCharacteristics,
   ],
   ['the MTU request', () => manager.device.requestMTU],
-])('while %s is pending', (stepName, getStep) => {
+])('while %s is pending', (_, getStep) => {
   beforeEach(() => {
     deferNextCall(getStep());
   });

@@ -1,10 +1,7 @@
 import { renderRecord } from '../../../src/services/record/recordDocument';
-import { removeSettings } from '../../support/buildDeviceSettings';
-import {
-  buildInterruptedLog,
-  buildLog,
-  buildReview,
-} from '../../support/buildLog';
+import { buildAbsentSettings } from '../../support/buildDeviceSettings';
+import { buildInterruptedLog, buildLog } from '../../support/buildLog';
+import { buildReview } from '../../support/buildReview';
 import { buildStatus } from '../../support/buildStatus';
 
 const DETAILS = {
@@ -69,7 +66,7 @@ test.each([
 
 test('lists what was left out', () => {
   const review = buildReview({
-    board: removeSettings('shortCircuitA'),
+    board: buildAbsentSettings('shortCircuitA'),
     omittedKeys: ['shortCircuitA'],
   });
 

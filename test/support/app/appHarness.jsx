@@ -78,11 +78,10 @@ export async function installApp({
     await flushUpdates();
   }
 
-  /** Kills the process, whose radio use the system then ends, and starts again. */
+  /** Simulates a killed process, then starts the app on the same storage. */
   async function restart() {
     run.revoke();
-    await adapters.ble.stopScan();
-    await Promise.all(boards.map(({ id }) => adapters.ble.disconnect(id)));
+    adapters.ble.releaseAll();
     screen.unmount();
     await start();
   }

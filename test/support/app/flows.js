@@ -101,7 +101,7 @@ export async function startAfterFailedTransfer(faultType) {
 }
 
 /** Goes back until the tab bar shows, and opens `tabName`. */
-export async function leaveForTab(tabName) {
+export async function navigateToTab(tabName) {
   if (screen.queryByRole('tab', { name: tabName })) {
     await openTab(tabName);
     return;
@@ -109,7 +109,7 @@ export async function leaveForTab(tabName) {
   const backButton = getButton('Back');
   await pressButton('Back');
   expect(backButton).not.toBeOnTheScreen();
-  await leaveForTab(tabName);
+  await navigateToTab(tabName);
 }
 
 export async function startInLibrary(options) {
@@ -126,7 +126,7 @@ export async function startInEditor(options) {
 
 export async function startInConnectedEditor() {
   const app = await startConnected();
-  await leaveForTab('Profiles');
+  await navigateToTab('Profiles');
   await pressButton(PROFILE_NAME);
   return app;
 }
@@ -162,7 +162,7 @@ export async function readConfig() {
 
 /** Opens the only transfer log of `board`. */
 export async function openLog(board) {
-  await leaveForTab('Transfers');
+  await navigateToTab('Transfers');
   await pressButton(board.name);
 }
 

@@ -1,5 +1,5 @@
 /** Texts that change if they are treated as SQL, a number or JSON. */
-export const HOSTILE_TEXTS = [
+export const UNTRUSTED_TEXTS = [
   "'); DROP TABLE profiles; --",
   '? :name $1 %_ \\ "',
   '007',

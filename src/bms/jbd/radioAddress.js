@@ -39,7 +39,7 @@ export function hasModuleData({ manufacturerData }) {
  * The possible radio addresses, in display order. The device ID is the address
  * on Android; iOS hides it, which leaves the advertisement.
  */
-export function listAddresses({ id, manufacturerData }) {
+export function listRadioAddresses({ id, manufacturerData }) {
   if (ADDRESS_PATTERN.test(id)) {
     return [id.split(':').map(digits => parseInt(digits, 16))];
   }

@@ -1,7 +1,7 @@
 import { extractFrames } from '../../src/bms/frameParser';
 
 export function parseHex(hex) {
-  return Uint8Array.from(Buffer.from(hex.replaceAll(' ', ''), 'hex'));
+  return Buffer.from(hex.replaceAll(' ', ''), 'hex');
 }
 
 export function formatHex(bytes) {

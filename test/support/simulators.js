@@ -4,7 +4,7 @@ import {
   createJbdBoard,
   createJkBoard,
 } from '../../dev/simulator';
-import { connectBoard } from './linkHarness';
+import { connectLink } from './linkHarness';
 
 const FACTORIES = {
   JBD: createJbdBoard,
@@ -25,7 +25,7 @@ export const SIMULATORS = [
     'JBD on FFF0 with ×10 units',
     'JBD',
     true,
-    { serviceUuid: 'fff0', unitFlag: true },
+    { serviceUuid: 'fff0', hasUnitFlag: true },
   ],
   ['JK02_32S', 'JK', true, { hasDuplicateUuids: true }],
   ['JK02_24S', 'JK', false, { variant: 'JK02_24S' }],
@@ -34,6 +34,6 @@ export const SIMULATORS = [
 ].map(([name, maker, isWritable, options]) => {
   const createBoard = () => FACTORIES[maker]({ ...options, pack: PACK });
   const setUpLink = () =>
-    connectBoard(createBoard(), { passcodes: [JK_SETTINGS_PASSCODE] });
+    connectLink(createBoard(), { passcodes: [JK_SETTINGS_PASSCODE] });
   return { name, maker, isWritable, createBoard, setUpLink };
 });

@@ -1,5 +1,5 @@
 import { createJbdBoard, createJkBoard } from '../../dev/simulator';
-import { buildProfile } from '../support/buildProfile';
+import { buildProfile } from './buildProfile';
 
 // Each profile starts from the values of a new simulator. It tightens one
 // temperature limit and relaxes another, so that one release is written before
@@ -61,7 +61,7 @@ export const JBD_BLOCK_FAMILY = {
   changedRegisters: JBD_REGISTERS,
 };
 
-export const JK_FAMILY = {
+export const JK_32S_FAMILY = {
   name: 'JK02_32S',
   createBoard: () => createJkBoard(),
   hasFactoryMode: false,
@@ -79,7 +79,11 @@ export const JK_FAMILY = {
   },
 };
 
-export const FAMILIES = [JBD_REGISTER_FAMILY, JBD_BLOCK_FAMILY, JK_FAMILY];
+export const WRITABLE_FAMILIES = [
+  JBD_REGISTER_FAMILY,
+  JBD_BLOCK_FAMILY,
+  JK_32S_FAMILY,
+];
 
 /** The raw registers of a new board of `family`, and those after its transfer. */
 export function getExpectedRegisters({ createBoard, changedRegisters }) {
