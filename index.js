@@ -7,8 +7,8 @@ import { createNativeAdapters } from './src/native/nativeAdapters';
 
 const adapters = createNativeAdapters();
 
-function Root() {
+function PhoneApp() {
   return <App adapters={adapters} />;
 }
 
-AppRegistry.registerComponent(appName, () => Root);
+AppRegistry.registerComponent(appName, () => PhoneApp);

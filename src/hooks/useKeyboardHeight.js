@@ -2,7 +2,9 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 export function useKeyboardHeight() {
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics().height : 0,
+  );
   useEffect(() => {
     const subscriptions = [
       Keyboard.addListener('keyboardDidShow', event =>

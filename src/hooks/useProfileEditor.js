@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { addProfile, updateProfile } from '../store/slices/profilesSlice';
+import { addProfile, saveProfileChanges } from '../store/slices/profilesSlice';
 import { useAction } from './useAction';
 import { useProfileForm } from './useProfileForm';
 import { useProfile } from './useProfiles';
@@ -30,7 +30,7 @@ export function useProfileEditor(profileId) {
       return profile;
     }
     const thunk = profile
-      ? updateProfile({ ...profile, ...fields })
+      ? saveProfileChanges({ ...profile, ...fields })
       : addProfile(fields);
     const { payload: savedProfile } = await runAction(thunk, successText);
     if (savedProfile) {

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
 import { recordDetailsSchema } from '../domain/transfer/recordDetails';
 import { findRecordDetails } from '../domain/transfer/transferLog';
 import { useTransferLogsQuery } from '../store/queries/transferLogQueries';
@@ -33,16 +34,30 @@ export function useRecordForm(logs, storedDetails) {
     resolver: yupResolver(recordDetailsSchema),
     mode: 'onChange',
   });
+  // Details that the form did not start from were never shown, so they are kept.
+  const [preservedIds] = useState(() =>
+    logs
+      .filter(
+        log =>
+          log.recordDetails && !shallowEqual(log.recordDetails, storedDetails),
+      )
+      .map(({ id }) => id),
+  );
   const includedLogs = logs.filter(({ id }) => !excludedIds.includes(id));
 
   const saveAndShare = handleSubmit(async recordDetails => {
-    const logIds = includedLogs.map(({ id }) => id);
+    const logIds = includedLogs
+      .map(({ id }) => id)
+      .filter(id => !preservedIds.includes(id));
     const { isSuccess } = await runAction(
       saveRecordDetails({ logIds, recordDetails }),
     );
     if (isSuccess) {
       reset(getValues());
-      await runAction(shareRecord({ logs: includedLogs, recordDetails }));
+      const savedLogs = includedLogs.map(log =>
+        logIds.includes(log.id) ? { ...log, recordDetails } : log,
+      );
+      await runAction(shareRecord({ logs: savedLogs, recordDetails }));
     }
   });
 

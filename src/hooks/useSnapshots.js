@@ -10,12 +10,6 @@ import {
 import { useAction } from './useAction';
 import { useDeviceName } from './useDevices';
 
-export {
-  useAlarmEventsInfiniteQuery,
-  useDeviceSnapshotsInfiniteQuery,
-  useSnapshotGroupsInfiniteQuery,
-} from '../store/queries/snapshotQueries';
-
 export function useSaveSnapshot(deviceId) {
   const navigation = useNavigation();
   const [runAction] = useAction();

@@ -21,7 +21,7 @@ import {
   toggleConfirmation,
 } from '../store/slices/transferSlice';
 
-/** Returns a function that opens Transfer for `{profileId}` or `{restoreLogId}`. */
+/** Returns a function that opens Transfer for a `request` of the transfer slice. */
 export function useOpenTransfer() {
   const dispatch = useDispatch();
   const navigation = useNavigation();

@@ -3,11 +3,6 @@ import { useInterruptedLogQuery } from '../store/queries/transferLogQueries';
 import { dismissTerminatedLog } from '../store/slices/appSlice';
 import { useProfile } from './useProfiles';
 
-export {
-  useLogSummariesInfiniteQuery,
-  useTransferLogsQuery,
-} from '../store/queries/transferLogQueries';
-
 export function useInterruptedLog(deviceId) {
   return useInterruptedLogQuery(deviceId).currentData;
 }

@@ -9,8 +9,9 @@ import { pickTextFile } from './pickTextFile';
 const RESERVED_CHARACTERS = /[/#?%]/g;
 
 const A4_SIZE_PT = { width: 595, height: 842 };
-// By default, iOS prints on a grey page and omits CSS backgrounds.
-const IOS_PRINT_OPTIONS = { bgColor: '#FFFFFF', shouldPrintBackgrounds: true };
+// By default, iOS prints on a grey page. `shouldPrintBackgrounds` would call
+// WebKit off the main thread, so the HTML sets `print-color-adjust` instead.
+const IOS_PRINT_OPTIONS = { bgColor: '#FFFFFF' };
 
 async function prepareExportPath(fileName) {
   // share_download_paths.xml on Android names the same directory.

@@ -3,7 +3,7 @@ import { PasscodeDialog } from '../components/devices/PasscodeDialog';
 import { FatalErrorView } from '../components/layout/FatalErrorView';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
-import { RootStack } from './RootStack';
+import { ScreenStack } from './ScreenStack';
 
 export function NavigationRoot({ theme }) {
   const { isReady, error, retryStart } = useAppLifecycle();
@@ -15,7 +15,7 @@ export function NavigationRoot({ theme }) {
   }
   return (
     <NavigationContainer theme={theme}>
-      <RootStack />
+      <ScreenStack />
       <PasscodeDialog />
     </NavigationContainer>
   );

@@ -32,6 +32,22 @@ export function omitReviewParams(review, keys) {
   });
 }
 
+/** Plans `review` again if a further limit would trip at `status`; else null. */
+export function replanForNewTrip(review, status) {
+  if (review.plan.changes.length === 0) {
+    return null;
+  }
+  const listTripKeys = ({ plan }) =>
+    plan.warnings
+      .filter(({ type }) => type === 'wouldTrip')
+      .map(({ key }) => key);
+  const knownKeys = listTripKeys(review);
+  const nextReview = planReview({ ...review, status });
+  return listTripKeys(nextReview).every(key => knownKeys.includes(key))
+    ? null
+    : nextReview;
+}
+
 async function readReview(
   { link, transferLogRepository },
   device,
@@ -75,8 +91,11 @@ export async function reviewProfileTransfer(services, device, profile) {
   );
 }
 
-/** Plans the return to the settings that the log `logId` saved before writing. */
-export async function reviewRestore(services, device, logId) {
+/**
+ * Plans the return to the settings that the log `logId` saved before writing.
+ * With `isResend`, that log is a failed restore and its own target is sent again.
+ */
+export async function reviewRestore(services, device, logId, isResend = false) {
   const { transferLogRepository } = services;
   const [log] = await transferLogRepository.listByIds([logId]);
   if (log.deviceId !== device.id) {
@@ -89,6 +108,8 @@ export async function reviewRestore(services, device, logId) {
   const interruptedChanges =
     await transferLogRepository.listInterruptedChangesBefore(logId);
   return readReview(services, device, log.previousSettings.cellCount, () =>
-    resolveRestoreSettings(log.previousSettings, interruptedChanges),
+    isResend
+      ? log.targetSettings
+      : resolveRestoreSettings(log.previousSettings, interruptedChanges),
   );
 }

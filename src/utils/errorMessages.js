@@ -157,7 +157,7 @@ export function describeError({ code, details }, tempUnit = 'C') {
   };
 }
 
-export function formatError(error) {
+export function getErrorText(error) {
   const { title, body } = describeError(error);
   return `${title}. ${body}`;
 }

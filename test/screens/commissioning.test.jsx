@@ -99,6 +99,45 @@ describe('record', () => {
     },
   );
 
+  describe('of logs with different notes', () => {
+    async function shareCombinedRecord() {
+      const secondBoard = createSecondBoard();
+      const app = await startAfterTransfer({ otherBoards: [secondBoard] });
+      await commissionNextPack(secondBoard);
+      for (const [index, { id }] of (await readLogs(app)).entries()) {
+        await app.transferLogRepository.saveRecordDetails([id], {
+          site: SITE,
+          customer: '',
+          technician: '',
+          notes: `Note ${index}`,
+        });
+      }
+      await shareRecord();
+      return app;
+    }
+
+    test('keeps the stored notes of each log', async () => {
+      const app = await shareCombinedRecord();
+
+      const logs = await readLogs(app);
+
+      expect(logs.map(log => log.recordDetails.notes)).toEqual([
+        'Note 0',
+        'Note 1',
+      ]);
+    });
+
+    test('prints each note once', async () => {
+      const app = await shareCombinedRecord();
+
+      expect(
+        getSharedFile(app)
+          .text.match(/Note \d/g)
+          .sort(),
+      ).toEqual(['Note 0', 'Note 1']);
+    });
+  });
+
   test('asks before it discards typed text', async () => {
     await startInRecordForm();
 

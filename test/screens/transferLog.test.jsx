@@ -1,22 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import { createJbdBoard } from '../../dev/simulator';
 import {
-  PROFILE_NAME,
   completeTransfer,
+  confirmAndSend,
   connectBoard,
   deleteProfile,
   getAccessibleGroup,
   getButton,
-  navigateToTab,
   listTexts,
+  navigateToTab,
   openLog,
   openReview,
   openTab,
   pressButton,
+  PROFILE_NAME,
   startAfterFailedTransfer,
   startAfterTransfer,
   startConnected,
   waitForReview,
+  waitForText,
 } from '../support/app';
 import { createSecondBoard, listWriteRequests } from '../support/boards';
 
@@ -95,6 +97,33 @@ describe('restore', () => {
     await restoreSettings();
 
     expect(board.getRegisters()).toEqual(FACTORY_REGISTERS);
+  });
+
+  test('that failed can be re-sent from its log', async () => {
+    const app = await startAfterTransfer();
+    await pressButton(RESTORE_LABEL);
+    await waitForReview();
+    app.board.setFault('refusal');
+    await confirmAndSend();
+    await waitForText('Failed');
+    app.board.setFault(null);
+    await app.restart();
+    await openTab('Transfers');
+    await pressButton('Failed');
+
+    await pressButton('Review and re-send');
+    await waitForReview();
+    await completeTransfer();
+
+    expect(app.board.getSavedRegisters()).toEqual(FACTORY_REGISTERS);
+  });
+
+  test('offers its own reversal as an undo', async () => {
+    await startAfterTransfer();
+
+    await restoreSettings();
+
+    expect(getButton('Undo this restore')).toBeOnTheScreen();
   });
 
   test('from the log writes to the device of the log, not to the connected one', async () => {

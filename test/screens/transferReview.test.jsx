@@ -5,8 +5,9 @@ import {
   createJkBoard,
 } from '../../dev/simulator';
 import {
-  CONFIRMATION_LABEL,
+  advanceTime,
   completeTransfer,
+  CONFIRMATION_LABEL,
   doubleTapButton,
   getButton,
   getSharedFile,
@@ -221,5 +222,22 @@ describe('confirmation', () => {
     await waitForReview();
 
     expect(getConfirmation()).not.toBeChecked();
+  });
+});
+
+describe('a load above the new limit that starts during the review', () => {
+  beforeEach(async () => {
+    const { board } = await startInReview();
+    await pressRole('checkbox', CONFIRMATION_LABEL);
+    board.pack.update({ currentA: -105 });
+    await advanceTime(2000);
+  });
+
+  test('adds the trip warning', () => {
+    expect(screen.getByText('This will stop discharging.')).toBeOnTheScreen();
+  });
+
+  test('clears the confirmation', () => {
+    expect(getButton('Send')).toBeDisabled();
   });
 });

@@ -1,7 +1,7 @@
 import { CodedError, ErrorCode, serializeError } from '../../src/domain/errors';
-import { describeError, formatError } from '../../src/utils/errorMessages';
+import { describeError, getErrorText } from '../../src/utils/errorMessages';
 
-const UNEXPECTED_TEXT = formatError({ code: ErrorCode.UNEXPECTED });
+const UNEXPECTED_TEXT = getErrorText({ code: ErrorCode.UNEXPECTED });
 const DETAILS = {
   description: 'a balancer',
   mismatches: [
@@ -15,7 +15,7 @@ test.each(
 )('%s has a text of its own', code => {
   const error = serializeError(new CodedError(code, 'Technical', DETAILS));
 
-  expect(formatError(error)).not.toMatch(
+  expect(getErrorText(error)).not.toMatch(
     new RegExp(`${UNEXPECTED_TEXT}|undefined|Technical`),
   );
 });
@@ -24,7 +24,7 @@ test.each([
   ['an error without a code', serializeError(new TypeError('x is null'))],
   ['an unknown code', { code: 'FROM_A_NEWER_VERSION' }],
 ])('%s has the general text', (_, error) => {
-  expect(formatError(error)).toBe(UNEXPECTED_TEXT);
+  expect(getErrorText(error)).toBe(UNEXPECTED_TEXT);
 });
 
 test.each([ErrorCode.READ_BACK_MISMATCH, ErrorCode.SETTINGS_CHANGED])(
@@ -38,6 +38,6 @@ test.each([ErrorCode.READ_BACK_MISMATCH, ErrorCode.SETTINGS_CHANGED])(
 
 test('an unsupported device is described', () => {
   expect(
-    formatError({ code: ErrorCode.UNSUPPORTED_DEVICE, details: DETAILS }),
+    getErrorText({ code: ErrorCode.UNSUPPORTED_DEVICE, details: DETAILS }),
   ).toContain('This is a balancer.');
 });

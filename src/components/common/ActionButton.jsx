@@ -8,6 +8,9 @@ import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../config/theme';
 import { ThemedIcon } from './ThemedIcon';
 import { Typography } from './Typography';
 
+/** Padding plus border. As a negative margin, it aligns a text button's label. */
+export const TEXT_BUTTON_INSET = 11;
+
 const VARIANTS = {
   filled: { color: 'onPrimary', fill: 'primary' },
   accent: { color: 'onHeaderAccent', fill: 'headerAccent' },

@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Modal, Portal, TouchableRipple, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../config/theme';
@@ -9,6 +15,8 @@ import { IconAction } from './IconAction';
 import { IconTile } from './IconTile';
 import { Typography } from './Typography';
 
+const MAX_HEIGHT_FRACTION = 0.8;
+
 /**
  * An open menu at the bottom edge, within reach of the thumb. An item is
  * `{title, subtitle, tile, onPress}`, where `tile` holds IconTile's props.
@@ -17,6 +25,12 @@ export function MenuSheet({ title, items, onDismiss }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const triggerHaptic = useSelectionHaptic();
+  const { width, height } = useWindowDimensions();
+  // On iOS, Paper resolves a percentage against the content and not the window.
+  const size = {
+    width: Math.min(width, MAX_CONTENT_WIDTH),
+    maxHeight: MAX_HEIGHT_FRACTION * height,
+  };
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -53,6 +67,7 @@ export function MenuSheet({ title, items, onDismiss }) {
         style={styles.modal}
         contentContainerStyle={[
           styles.sheet,
+          size,
           { backgroundColor: colors.sheet, paddingBottom: insets.bottom + 8 },
         ]}
       >
@@ -81,9 +96,6 @@ export function MenuSheet({ title, items, onDismiss }) {
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    maxHeight: '80%',
     alignSelf: 'center',
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { bindUnits } from '../../utils/bindUnits';
-import { ActionButton } from './ActionButton';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { bindUnits } from '../../utils/formatText';
+import { ActionButton, TEXT_BUTTON_INSET } from './ActionButton';
 import { Panel } from './Panel';
 import { ThemedIcon } from './ThemedIcon';
 import { Typography } from './Typography';
@@ -14,6 +15,7 @@ const ICONS_BY_TONE = {
 
 /** A banner. Each of `actions` holds the props of a text button. */
 export function Notice({ tone = 'primary', icon, title, body, actions = [] }) {
+  useAnnouncement(['error', 'warning'].includes(tone) && title);
   return (
     <Panel
       color={`${tone}Container`}
@@ -59,7 +61,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginLeft: -11,
+    marginLeft: -TEXT_BUTTON_INSET,
     marginBottom: -10,
   },
 });

@@ -1,7 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { object } from 'yup';
-import { formatError } from '../../utils/errorMessages';
+import { getErrorText } from '../../utils/errorMessages';
 import { DialogFrame } from './DialogFrame';
 import { FormField } from './FormField';
 import { Typography } from './Typography';
@@ -30,14 +31,15 @@ export function TextPromptDialog({
     try {
       await onSubmit(text);
     } catch (error) {
-      setError('text', { message: formatError(error) });
+      setError('text', { message: getErrorText(error) });
     }
   });
 
   return (
     <DialogFrame
       title={title}
-      onDismiss={onCancel}
+      // Android's Back also closes the keyboard, so it never discards typed text.
+      onDismiss={formState.isDirty ? Keyboard.dismiss : onCancel}
       actions={[
         { label: 'Cancel', onPress: onCancel },
         { label: submitLabel, onPress: submitText },

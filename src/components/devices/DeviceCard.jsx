@@ -1,6 +1,7 @@
 import { useFreshness } from '../../hooks/useReadings';
 import { formatAge } from '../../utils/formatDate';
 import { formatShortId, getDeviceName } from '../../utils/formatDevice';
+import { joinDetails } from '../../utils/formatText';
 import { IconAction } from '../common/IconAction';
 import { IconTile } from '../common/IconTile';
 import { ListCard } from '../common/ListCard';
@@ -40,7 +41,7 @@ export function DeviceCard({
       }
       title={name}
       tag={renderTag({ isVerified, isKnown })}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={Number.isFinite(rssi) && <SignalStrength rssi={rssi} />}
       action={
         onRename && (

@@ -25,7 +25,10 @@ export function ScanHeader({ scan, batteryCount }) {
       {scan.endsAtMs ? (
         <Panel color="headerTile" style={styles.progressPanel}>
           <View style={styles.progress}>
-            <ScanProgress endsAtMs={scan.endsAtMs} />
+            <ScanProgress
+              endsAtMs={scan.endsAtMs}
+              durationMs={scan.durationMs}
+            />
           </View>
           <ActionButton
             variant="text"

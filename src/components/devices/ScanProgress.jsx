@@ -1,12 +1,11 @@
-import { SCAN_DURATION_MS } from '../../bms/bmsLink';
 import { useClock } from '../../hooks/useClock';
 import { ProgressTrack } from '../common/ProgressTrack';
 
 const UPDATE_INTERVAL_MS = 200;
 
-export function ScanProgress({ endsAtMs }) {
+export function ScanProgress({ endsAtMs, durationMs }) {
   const nowMs = useClock(UPDATE_INTERVAL_MS);
-  const progress = Math.min(1, 1 - (endsAtMs - nowMs) / SCAN_DURATION_MS);
+  const progress = Math.min(1, 1 - (endsAtMs - nowMs) / durationMs);
   return (
     <ProgressTrack
       label="Scan progress"

@@ -3,6 +3,7 @@ import { getAlarm } from '../../domain/alarms';
 import { getAlarmCause } from '../../domain/status/alarmText';
 import { useTempUnit } from '../../hooks/useSettings';
 import { formatDayAndTime, formatTime } from '../../utils/formatDate';
+import { joinDetails } from '../../utils/formatText';
 import { IconTile } from '../common/IconTile';
 import { ListCard } from '../common/ListCard';
 
@@ -33,7 +34,7 @@ export function AlarmEventCard({ event }) {
         />
       }
       title={label}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       onPress={() => navigation.navigate('SnapshotDetail', { snapshotId })}
     />
   );

@@ -1,4 +1,4 @@
-import { useAlarmEventsInfiniteQuery } from '../../hooks/useSnapshots';
+import { useAlarmEventsInfiniteQuery } from '../../store/queries/snapshotQueries';
 import { ActionButton } from '../common/ActionButton';
 import { Footnote } from '../common/Footnote';
 import { PendingQuery } from '../common/PendingQuery';

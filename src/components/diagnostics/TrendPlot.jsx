@@ -22,7 +22,7 @@ export function TrendPlot({
   const [startMs, endMs] = timeScale.domain();
   const [, width] = timeScale.range();
   const formatValue = value => formatNumber(value, 0, trend.decimals);
-  const createRule = timeMs =>
+  const createVerticalLinePath = timeMs =>
     `M${timeScale(timeMs).toFixed(1)} 0v${PLOT_HEIGHT}`;
 
   return (
@@ -56,7 +56,7 @@ export function TrendPlot({
         ))}
         {alarmTimesMs.length > 0 && (
           <Path
-            d={alarmTimesMs.map(createRule).join('')}
+            d={alarmTimesMs.map(createVerticalLinePath).join('')}
             stroke={colors.error}
             strokeOpacity={0.6}
           />
@@ -73,7 +73,7 @@ export function TrendPlot({
           />
         ))}
         {cursorTimeMs !== undefined && (
-          <Path d={createRule(cursorTimeMs)} stroke={colors.text} />
+          <Path d={createVerticalLinePath(cursorTimeMs)} stroke={colors.text} />
         )}
         <AxisLabel x={0} y={PLOT_HEIGHT + 17} text={formatTime(startMs)} />
         <AxisLabel

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../domain/formatValue';
 import { GROUPS } from '../../domain/parameters';
 import { getFieldGroup } from '../../domain/profile/profileFields';
 import { useConnection } from '../../hooks/useConnection';
-import { ActionButton } from '../common/ActionButton';
+import { formatErrorCount } from '../../utils/formatText';
+import { ActionButton, TEXT_BUTTON_INSET } from '../common/ActionButton';
 import { Caption } from '../common/Caption';
 import { PageFooter } from '../layout/PageFooter';
 import { useEditor } from './EditorProvider';
@@ -26,7 +26,7 @@ export function EditorFooter({ isCompact, onShowSection }) {
           variant="text"
           color="error"
           icon="alert-circle"
-          label={`${formatCount(errorCount, 'value needs', 'values need')} attention`}
+          label={formatErrorCount(errorCount)}
           onPress={showFirstError}
           style={styles.errorButton}
         />
@@ -56,7 +56,7 @@ export function EditorFooter({ isCompact, onShowSection }) {
 const styles = StyleSheet.create({
   errorButton: {
     alignSelf: 'flex-start',
-    marginLeft: -11,
+    marginLeft: -TEXT_BUTTON_INSET,
     marginTop: -12,
     marginBottom: -10,
   },

@@ -1,5 +1,6 @@
 import { formatCount } from '../../domain/formatValue';
 import { isValidCellCount } from '../../domain/profile/profileFields';
+import { joinDetails } from '../../utils/formatText';
 import { TitleBar } from '../layout/TitleBar';
 import { useEditor } from './EditorProvider';
 
@@ -12,9 +13,6 @@ export function EditorTitle() {
     isDirty && 'unsaved changes',
   ];
   return (
-    <TitleBar
-      title={name || 'New profile'}
-      subtitle={details.filter(Boolean).join(' · ')}
-    />
+    <TitleBar title={name || 'New profile'} subtitle={joinDetails(details)} />
   );
 }

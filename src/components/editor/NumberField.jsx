@@ -6,6 +6,7 @@ import {
   getFieldValue,
 } from '../../domain/profile/profileFields';
 import { useTempUnit } from '../../hooks/useSettings';
+import { joinDetails } from '../../utils/formatText';
 import { FormField } from '../common/FormField';
 import { useEditor } from './EditorProvider';
 
@@ -30,7 +31,7 @@ function createHint(field, { draft, hasError, tempUnit }) {
     range ? formatAllowedRange(field.key, range) : 'depends on the cell count',
     showsFahrenheit && `now ${formatSetting(field.key, value, tempUnit)}`,
   ];
-  const hint = parts.filter(Boolean).join(' · ');
+  const hint = joinDetails(parts);
   return hint[0].toUpperCase() + hint.slice(1);
 }
 

@@ -7,7 +7,7 @@ import { useEditor } from './EditorProvider';
 import { SectionTab } from './SectionTab';
 
 // Keeps part of the previous tab in view.
-const SCROLL_LEAD = 100;
+const SCROLL_OFFSET = 100;
 
 /** Jumps to a section, and marks the sections that show an error. */
 export function SectionTabs({ activeId, onSelect }) {
@@ -23,7 +23,7 @@ export function SectionTabs({ activeId, onSelect }) {
 
   useEffect(() => {
     const offset = offsetsById.current[activeId] ?? 0;
-    scrollRef.current.scrollTo({ x: Math.max(0, offset - SCROLL_LEAD) });
+    scrollRef.current.scrollTo({ x: Math.max(0, offset - SCROLL_OFFSET) });
   }, [activeId]);
 
   return (

@@ -13,7 +13,7 @@ export function FormScrollView({ ref, onScroll, children }) {
   const viewport = useRef({ offset: 0, height: 0, focusedField: null });
   useImperativeHandle(ref, () => scrollRef.current);
 
-  const revealField = useCallback(field => {
+  const scrollFieldIntoView = useCallback(field => {
     viewport.current.focusedField = field;
     field?.measureLayout(
       scrollRef.current.getInnerViewRef(),
@@ -33,7 +33,7 @@ export function FormScrollView({ ref, onScroll, children }) {
     const hasShrunk = layout.height < viewport.current.height;
     viewport.current.height = layout.height;
     if (hasShrunk) {
-      revealField(viewport.current.focusedField);
+      scrollFieldIntoView(viewport.current.focusedField);
     }
   }
 
@@ -43,19 +43,19 @@ export function FormScrollView({ ref, onScroll, children }) {
   }
 
   // The iOS decimal pad has no return key, so dragging closes the keyboard.
-  function releaseField() {
+  function dismissKeyboard() {
     viewport.current.focusedField = null;
     Keyboard.dismiss();
   }
 
   return (
-    <FieldFocusContext value={revealField}>
+    <FieldFocusContext value={scrollFieldIntoView}>
       <ScrollContent
         ref={scrollRef}
         scrollEventThrottle={32}
         onLayout={handleLayout}
         onScroll={handleScroll}
-        onScrollBeginDrag={releaseField}
+        onScrollBeginDrag={dismissKeyboard}
       >
         {children}
       </ScrollContent>

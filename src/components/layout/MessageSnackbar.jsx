@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { CONTROL_RADIUS, MAX_CONTENT_WIDTH } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMessage } from '../../hooks/useMessage';
 
 const DURATION_MS = 5000;
 
 export function MessageSnackbar() {
   const { text, sequenceNumber, dismiss } = useMessage();
+  useAnnouncement(text);
   return (
     text && (
       <Snackbar

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../common/ActionButton';
+import { ActionButton, TEXT_BUTTON_INSET } from '../common/ActionButton';
 import { Typography } from '../common/Typography';
 import { BrandHeader } from './BrandHeader';
 
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  action: { marginVertical: -7, marginRight: -11 },
+  action: { marginVertical: -7, marginRight: -TEXT_BUTTON_INSET },
 });

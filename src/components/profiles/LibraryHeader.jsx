@@ -3,7 +3,7 @@ import { Searchbar, useTheme } from 'react-native-paper';
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from '../../config/theme';
 import { formatCount } from '../../domain/formatValue';
 import { useProfileImport } from '../../hooks/useProfileActions';
-import { ActionButton } from '../common/ActionButton';
+import { ActionButton, TEXT_BUTTON_INSET } from '../common/ActionButton';
 import { Typography } from '../common/Typography';
 import { ContentColumn } from '../layout/ContentColumn';
 import { TabHeader } from '../layout/TabHeader';
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     rowGap: 0,
     marginTop: -12,
   },
-  sortButton: { marginRight: -11 },
+  sortButton: { marginRight: -TEXT_BUTTON_INSET },
 });

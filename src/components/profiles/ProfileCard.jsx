@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { formatCount } from '../../domain/formatValue';
 import { validateProfile } from '../../domain/profile/profileSchema';
 import { formatDay } from '../../utils/formatDate';
+import { formatErrorCount } from '../../utils/formatText';
 import { IconAction } from '../common/IconAction';
 import { IconTile } from '../common/IconTile';
 import { ListCard } from '../common/ListCard';
@@ -21,9 +22,7 @@ export const ProfileCard = memo(function ProfileCardView({
       leading={<IconTile text={profile.chemistry} />}
       title={profile.name}
       subtitle={
-        isValid
-          ? summary
-          : `${summary}\n${formatCount(errorCount, 'value needs', 'values need')} attention`
+        isValid ? summary : `${summary}\n${formatErrorCount(errorCount)}`
       }
       trailing={
         <View role="img" aria-label={isValid ? 'Valid' : 'Not valid'}>

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatOnOff } from '../../domain/formatValue';
 import { Panel } from '../common/Panel';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { Typography } from '../common/Typography';
@@ -15,7 +16,7 @@ export const SwitchState = memo(function SwitchStateView({ label, isOn }) {
       <Typography color="onHeader">
         {`${label} `}
         <Typography color="onHeader" style={styles.state}>
-          {isOn ? 'on' : 'off'}
+          {formatOnOff(isOn)}
         </Typography>
       </Typography>
     </Panel>

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   values: {
     maxWidth: '100%',
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: 6,

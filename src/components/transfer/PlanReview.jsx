@@ -1,11 +1,12 @@
 import { useTempUnit } from '../../hooks/useSettings';
 import { PARTIAL_SETTINGS_MESSAGE } from '../../utils/errorMessages';
-import { describePlanIssue, formatLabels } from '../../utils/planMessages';
+import { describePlanIssue } from '../../utils/planMessages';
 import { Footnote } from '../common/Footnote';
 import { Notice } from '../common/Notice';
 import { SectionHeading } from '../common/SectionHeading';
 import { SettingTable } from '../common/SettingTable';
 import { ChangeList } from './ChangeList';
+import { OmittedParamsNotice } from './OmittedParamsNotice';
 import { WarningList } from './WarningList';
 
 export function PlanReview({ review }) {
@@ -58,13 +59,7 @@ export function PlanReview({ review }) {
       {!hasChanges && (
         <SettingTable keys={plan.matchingKeys} values={targetSettings.values} />
       )}
-      {omittedKeys.length > 0 && (
-        <Notice
-          icon="minus-circle"
-          title="Not applied"
-          body={formatLabels(omittedKeys)}
-        />
-      )}
+      <OmittedParamsNotice keys={omittedKeys} />
       {hasChanges && (
         <Footnote
           icon="backup-restore"

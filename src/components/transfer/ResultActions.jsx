@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isRestorable } from '../../domain/transfer/transferLog';
 import { useBatch } from '../../hooks/useBatch';
+import { getRestoreLabel } from '../../utils/formatText';
 import { ActionButton } from '../common/ActionButton';
 
 export function ResultActions({ transfer }) {
@@ -20,7 +21,7 @@ export function ResultActions({ transfer }) {
           <ActionButton
             variant="outlined"
             icon="backup-restore"
-            label="Restore previous settings"
+            label={getRestoreLabel(log)}
             onPress={transfer.reviewRestore}
           />
         )}

@@ -4,11 +4,11 @@ import {
   describeLogError,
   PARTIAL_SETTINGS_MESSAGE,
 } from '../../utils/errorMessages';
-import { formatLabels } from '../../utils/planMessages';
 import { Notice } from '../common/Notice';
 import { Panel } from '../common/Panel';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { Typography } from '../common/Typography';
+import { OmittedParamsNotice } from './OmittedParamsNotice';
 import { TransferSteps } from './TransferSteps';
 
 /** Success or Failed, with the reason and the steps of a finished `log`. */
@@ -19,7 +19,7 @@ export function TransferOutcome({ log, summary }) {
   const { omittedKeys } = log.targetSettings;
   return (
     <>
-      <View style={styles.verdict} aria-live="polite">
+      <View style={styles.verdict}>
         <Panel color={`${tone}Container`} style={styles.badge}>
           <ThemedIcon
             icon={isSuccess ? 'check-bold' : 'close-thick'}
@@ -45,13 +45,7 @@ export function TransferOutcome({ log, summary }) {
         <Notice tone="warning" {...PARTIAL_SETTINGS_MESSAGE} />
       )}
       <TransferSteps log={log} />
-      {omittedKeys.length > 0 && (
-        <Notice
-          icon="minus-circle"
-          title="Not applied"
-          body={formatLabels(omittedKeys)}
-        />
-      )}
+      <OmittedParamsNotice keys={omittedKeys} />
     </>
   );
 }

@@ -1,4 +1,6 @@
 import { isRestorable } from '../../domain/transfer/transferLog';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { getRestoreLabel } from '../../utils/formatText';
 import { ActionButton } from '../common/ActionButton';
 import { TransferOutcome } from './TransferOutcome';
 
@@ -25,14 +27,16 @@ function summarizeResult({
 }
 
 export function TransferResult({ log, onRestore }) {
+  const summary = summarizeResult(log);
+  useAnnouncement(summary);
   return (
     <>
-      <TransferOutcome log={log} summary={summarizeResult(log)} />
+      <TransferOutcome log={log} summary={summary} />
       {log.state === 'success' && isRestorable(log) && (
         <ActionButton
           variant="text"
           icon="backup-restore"
-          label="Restore previous settings"
+          label={getRestoreLabel(log)}
           onPress={onRestore}
         />
       )}

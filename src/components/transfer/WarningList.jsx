@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { bindUnits } from '../../utils/bindUnits';
+import { bindUnits } from '../../utils/formatText';
 import { Panel } from '../common/Panel';
 import { ThemedIcon } from '../common/ThemedIcon';
 import { Typography } from '../common/Typography';

@@ -2,6 +2,7 @@ import { isRestorable } from '../../domain/transfer/transferLog';
 import { useProfile } from '../../hooks/useProfiles';
 import { useLogSourceName } from '../../hooks/useTransferLogs';
 import { listIdentityFields } from '../../utils/formatDevice';
+import { getRestoreLabel } from '../../utils/formatText';
 import { SectionHeading } from '../common/SectionHeading';
 import { ValueTable } from '../common/ValueTable';
 import { CounterTable } from '../diagnostics/CounterTable';
@@ -13,15 +14,20 @@ import { LogValues } from './LogValues';
 export function LogDetail({ log }) {
   const { device, deviceId, profileId, counters, statusAfter } = log;
   const sourceName = useLogSourceName(log);
+  const profile = useProfile(profileId);
+  const { isRestore } = log.targetSettings;
   const canResend =
-    useProfile(profileId) !== undefined && log.state === 'failed';
+    log.state === 'failed' && (isRestore || profile !== undefined);
+  const resendRequest = isRestore
+    ? { restoreLogId: log.id, isResend: true }
+    : { profileId };
   return (
     <>
       <TransferOutcome log={log} summary={`${sourceName}\n${device.name}`} />
       {canResend && (
         <LogTransferButton
           log={log}
-          request={{ profileId }}
+          request={resendRequest}
           icon="refresh"
           label="Review and re-send"
         />
@@ -31,7 +37,7 @@ export function LogDetail({ log }) {
           log={log}
           request={{ restoreLogId: log.id }}
           icon="backup-restore"
-          label="Restore previous settings"
+          label={getRestoreLabel(log)}
         />
       )}
       <LogValues log={log} />

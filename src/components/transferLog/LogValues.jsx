@@ -1,4 +1,4 @@
-import { formatSetting } from '../../domain/formatValue';
+import { formatOptionalSetting } from '../../domain/formatValue';
 import { getSetting } from '../../domain/parameters';
 import { listLogRows } from '../../domain/transfer/transferLog';
 import { useTempUnit } from '../../hooks/useSettings';
@@ -18,7 +18,7 @@ export function LogValues({ log }) {
         {listLogRows(log).map(
           ({ key, before, requested, readBack, outcome }) => {
             const formatValue = value =>
-              value === null ? '–' : formatSetting(key, value, tempUnit);
+              formatOptionalSetting(key, value, tempUnit);
             const { label, color } = OUTCOME_STYLES[outcome];
             return (
               <ValueRow

@@ -3,7 +3,7 @@ import { ListCard } from '../../components/common/ListCard';
 import { Page } from '../../components/layout/Page';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { SettingPanel } from '../../components/settings/SettingPanel';
+import { PreferencePanel } from '../../components/settings/PreferencePanel';
 import { SETTING_OPTIONS } from '../../domain/appSettings';
 import { useSettings } from '../../hooks/useSettings';
 
@@ -28,7 +28,7 @@ export function SettingsScreen({ navigation }) {
           />
         }
       >
-        <SettingPanel
+        <PreferencePanel
           icon="thermometer"
           title="Temperature unit"
           description="For display. Profiles and files stay in °C."
@@ -36,7 +36,7 @@ export function SettingsScreen({ navigation }) {
           value={settings.tempUnit}
           onChange={value => changeSetting('tempUnit', value)}
         />
-        <SettingPanel
+        <PreferencePanel
           icon="timer-outline"
           title="Poll interval"
           description="A shorter interval catches briefer alarms."

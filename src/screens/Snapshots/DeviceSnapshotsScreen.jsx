@@ -3,7 +3,7 @@ import { PagedCardList } from '../../components/layout/PagedCardList';
 import { NoSnapshots } from '../../components/snapshots/NoSnapshots';
 import { SnapshotCard } from '../../components/snapshots/SnapshotCard';
 import { useDeviceName } from '../../hooks/useDevices';
-import { useDeviceSnapshotsInfiniteQuery } from '../../hooks/useSnapshots';
+import { useDeviceSnapshotsInfiniteQuery } from '../../store/queries/snapshotQueries';
 
 export function DeviceSnapshotsScreen({ route }) {
   const { deviceId } = route.params;

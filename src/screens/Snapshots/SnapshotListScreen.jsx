@@ -3,7 +3,7 @@ import { PagedCardList } from '../../components/layout/PagedCardList';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { NoSnapshots } from '../../components/snapshots/NoSnapshots';
 import { SnapshotGroup } from '../../components/snapshots/SnapshotGroup';
-import { useSnapshotGroupsInfiniteQuery } from '../../hooks/useSnapshots';
+import { useSnapshotGroupsInfiniteQuery } from '../../store/queries/snapshotQueries';
 
 export function SnapshotListScreen() {
   const query = useSnapshotGroupsInfiniteQuery();

@@ -17,6 +17,7 @@ import { formatCount } from '../../domain/formatValue';
 import { useConnection } from '../../hooks/useConnection';
 import { useCellCount, useFreshness } from '../../hooks/useReadings';
 import { getDeviceName } from '../../utils/formatDevice';
+import { joinDetails } from '../../utils/formatText';
 
 export function LiveStatusScreen({ navigation }) {
   const { device, isConnected, disconnect } = useConnection();
@@ -38,7 +39,7 @@ export function LiveStatusScreen({ navigation }) {
       <TitleBar
         isBranded
         title={getDeviceName(device)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
       >
         <ActionButton
           variant="text"

@@ -4,7 +4,7 @@ import { DetailPage } from '../../components/layout/DetailPage';
 import { PageFooter } from '../../components/layout/PageFooter';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { LogDetail } from '../../components/transferLog/LogDetail';
-import { useTransferLogsQuery } from '../../hooks/useTransferLogs';
+import { useTransferLogsQuery } from '../../store/queries/transferLogQueries';
 import { formatDayAndTime } from '../../utils/formatDate';
 
 export function TransferDetailScreen({ navigation, route }) {

@@ -5,7 +5,7 @@ import { Page } from '../../components/layout/Page';
 import { PagedCardList } from '../../components/layout/PagedCardList';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { LogCard } from '../../components/transferLog/LogCard';
-import { useLogSummariesInfiniteQuery } from '../../hooks/useTransferLogs';
+import { useLogSummariesInfiniteQuery } from '../../store/queries/transferLogQueries';
 import { toggleItem } from '../../utils/toggleItem';
 
 export function TransferListScreen({ navigation }) {

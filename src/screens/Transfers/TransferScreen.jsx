@@ -9,7 +9,7 @@ import { ResultActions } from '../../components/transfer/ResultActions';
 import { ReviewActions } from '../../components/transfer/ReviewActions';
 import { TransferProgress } from '../../components/transfer/TransferProgress';
 import { TransferResult } from '../../components/transfer/TransferResult';
-import { TransferRoute } from '../../components/transfer/TransferRoute';
+import { TransferEndpoints } from '../../components/transfer/TransferEndpoints';
 import { useTransfer } from '../../hooks/useTransfer';
 import { getDeviceName } from '../../utils/formatDevice';
 
@@ -56,7 +56,7 @@ export function TransferScreen() {
     >
       <ScrollContent key={transfer.phase}>
         {transfer.phase !== 'finished' && (
-          <TransferRoute
+          <TransferEndpoints
             profile={transfer.profile}
             deviceName={getDeviceName(transfer.device)}
           />

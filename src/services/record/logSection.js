@@ -56,8 +56,8 @@ function renderRow(row) {
     </tr>`;
 }
 
-/** One transfer. A record of a single log passes its details and signatures here. */
-export function renderLogSection(log, detailFields = [], signatures = null) {
+/** One transfer. A record of a single log passes its signatures here. */
+export function renderLogSection(log, detailFields, signatures = null) {
   const { device, deviceId, targetSettings } = log;
   const { chemistry, cellCount, omittedKeys } = targetSettings;
   const isSuccess = log.state === 'success';

@@ -53,12 +53,20 @@ function renderSummarySection(logs, detailFields) {
 /** The HTML of a commissioning record, from stored values alone. */
 export function renderRecord(logs, recordDetails) {
   const detailFields = listDetailFields(recordDetails);
+  const listOwnFields = log =>
+    listDetailFields(log.recordDetails ?? {}, recordDetails).map(
+      ([label, value]) => [`${label} of this transfer`, value],
+    );
   const sections =
     logs.length === 1
-      ? renderLogSection(logs[0], detailFields, SIGNATURES)
+      ? renderLogSection(
+          logs[0],
+          [...detailFields, ...listOwnFields(logs[0])],
+          SIGNATURES,
+        )
       : [
           renderSummarySection(logs, detailFields),
-          ...logs.map(log => renderLogSection(log)),
+          ...logs.map(log => renderLogSection(log, listOwnFields(log))),
         ];
   return markup`<!doctype html>
     <html lang="en">

@@ -19,11 +19,11 @@ export function getResultLabel({ state }) {
   return state === 'success' ? 'Verified' : 'Failed';
 }
 
-export function listDetailFields(recordDetails) {
-  return RECORD_FIELDS.map(({ key, label }) => [
-    label,
-    recordDetails[key],
-  ]).filter(([, value]) => value);
+/** `[label, value]` for each filled field that differs from `printedDetails`. */
+export function listDetailFields(details, printedDetails = {}) {
+  return RECORD_FIELDS.filter(
+    ({ key }) => details[key] && details[key] !== printedDetails[key],
+  ).map(({ key, label }) => [label, details[key]]);
 }
 
 export function renderHeader({ title, subtitle, verdict, isSuccess }) {

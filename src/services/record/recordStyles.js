@@ -3,7 +3,7 @@ import { markup } from './markup';
 
 export const RECORD_STYLES = markup`
   @page { size: A4; margin: 12mm 14mm; }
-  * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+  * { box-sizing: border-box; -webkit-print-color-adjust: exact !important; print-color-adjust: exact !important; }
   body { margin: 0; color: ${colors.text}; font: 8.5pt/1.35 -apple-system, Roboto, "Noto Sans", sans-serif; font-variant-numeric: tabular-nums; }
   section + section { page-break-before: always; }
   header { display: flex; align-items: center; justify-content: space-between; gap: 16pt; padding: 12pt 16pt; border-radius: 8pt; background: ${colors.header}; color: ${colors.onHeader}; }

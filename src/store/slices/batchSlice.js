@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { deleteProfile, updateProfile } from './profilesSlice';
+import { deleteProfile, saveProfileChanges } from './profilesSlice';
 import { sendTransfer } from './transferSlice';
 
 const initialState = {
@@ -38,7 +38,7 @@ export const batchSlice = createSlice({
       })
       // A pack that holds the earlier values no longer matches the profile.
       .addCase(
-        updateProfile.fulfilled,
+        saveProfileChanges.fulfilled,
         (state, { payload: { id, params } }) => {
           if (id === state.profileId && !shallowEqual(params, state.params)) {
             state.params = params;

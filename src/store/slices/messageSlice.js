@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { formatError } from '../../utils/errorMessages';
+import { getErrorText } from '../../utils/errorMessages';
 
 /** The snackbar's text. `sequenceNumber` restarts its timer for a repeated text. */
 export const messageSlice = createSlice({
@@ -28,7 +28,7 @@ export const runAndReport =
     const { error, payload } = await dispatch(thunk);
     if (error) {
       haptics.trigger('error');
-      dispatch(showMessage(formatError(error)));
+      dispatch(showMessage(getErrorText(error)));
     } else if (successText) {
       haptics.trigger('success');
       dispatch(showMessage(successText));

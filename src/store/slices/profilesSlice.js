@@ -71,7 +71,7 @@ export const addProfileFromDevice = createThunk(
   },
 );
 
-export const updateProfile = createThunk(
+export const saveProfileChanges = createThunk(
   'profiles/update',
   async (fields, { extra }) => {
     const profile = { ...fields, updatedAt: new Date().toISOString() };
@@ -110,7 +110,7 @@ export const profilesSlice = createSlice({
       )
       .addCase(deleteProfile.fulfilled, adapter.removeOne)
       .addMatcher(
-        isFulfilled(addProfile, addProfileFromDevice, updateProfile),
+        isFulfilled(addProfile, addProfileFromDevice, saveProfileChanges),
         adapter.setOne,
       ),
 });

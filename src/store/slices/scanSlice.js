@@ -37,6 +37,7 @@ export const stopScan =
 
 const initialState = {
   phase: 'idle', // 'idle' | 'scanning' | 'finished'
+  durationMs: SCAN_DURATION_MS,
   endsAtMs: null,
   results: [],
   error: null,

@@ -6,6 +6,7 @@ import {
 } from '../../services/transferExecution';
 import {
   omitReviewParams,
+  replanForNewTrip,
   reviewProfileTransfer,
   reviewRestore,
 } from '../../services/transferReview';
@@ -18,7 +19,12 @@ import {
   selectIsConnected,
 } from './connectionSlice';
 import { saveIdentity } from './devicesSlice';
-import { deleteProfile, selectProfile, updateProfile } from './profilesSlice';
+import {
+  deleteProfile,
+  selectProfile,
+  saveProfileChanges,
+} from './profilesSlice';
+import { addReading } from './readingsSlice';
 
 export function selectTransferProfile(state) {
   return selectProfile(state, state.transfer.request?.profileId);
@@ -37,10 +43,10 @@ export function selectCanSend(state) {
 export const reviewTransfer = createThunk(
   'transfer/review',
   async (_, { dispatch, getState, extra }) => {
-    const { restoreLogId } = getState().transfer.request;
+    const { restoreLogId, isResend } = getState().transfer.request;
     const device = selectCurrentDevice(getState());
     const review = restoreLogId
-      ? await reviewRestore(extra, device, restoreLogId)
+      ? await reviewRestore(extra, device, restoreLogId, isResend)
       : await reviewProfileTransfer(
           extra,
           device,
@@ -77,7 +83,7 @@ export const sendTransfer = createThunk(
 );
 
 const initialState = {
-  request: null, // { profileId } or { restoreLogId }
+  request: null, // { profileId } or { restoreLogId, isResend? }
   phase: 'idle', // 'idle' | 'reading' | 'error' | 'review' | 'running' | 'finished'
   reviewId: null,
   review: null,
@@ -89,7 +95,7 @@ const initialState = {
 const isReviewOutdated = isAnyOf(
   connectDevice.pending,
   disconnectDevice.pending,
-  updateProfile.fulfilled,
+  saveProfileChanges.fulfilled,
   deleteProfile.fulfilled,
 );
 
@@ -135,6 +141,15 @@ export const transferSlice = createSlice({
         if (state.reviewId === meta.requestId) {
           state.phase = 'error';
           state.error = error;
+        }
+      })
+      .addCase(addReading, (state, { payload: { status } }) => {
+        const review =
+          state.phase === 'review' &&
+          replanForNewTrip(original(state).review, status);
+        if (review) {
+          state.review = review;
+          state.confirmations = {};
         }
       })
       .addCase(sendTransfer.pending, state => {

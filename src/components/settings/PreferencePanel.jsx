@@ -5,7 +5,7 @@ import { IconTile } from '../common/IconTile';
 import { Panel } from '../common/Panel';
 import { SegmentedControl } from '../common/SegmentedControl';
 
-export function SettingPanel({ icon, title, description, ...controlProps }) {
+export function PreferencePanel({ icon, title, description, ...controlProps }) {
   return (
     <Panel style={styles.panel}>
       <CardContent

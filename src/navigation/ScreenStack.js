@@ -12,7 +12,7 @@ import { createStack } from './createStack';
 import { TabNavigator } from './TabNavigator';
 
 /** The tabs, and the screens that cover the tab bar. */
-export const RootStack = createStack({
+export const ScreenStack = createStack({
   Tabs: TabNavigator,
   LiveStatus: LiveStatusScreen,
   Protection: ProtectionScreen,

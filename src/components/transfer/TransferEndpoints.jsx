@@ -5,7 +5,7 @@ import { ThemedIcon } from '../common/ThemedIcon';
 import { Typography } from '../common/Typography';
 
 /** What goes where. Without a `profile` it is a restore. */
-export function TransferRoute({ profile, deviceName }) {
+export function TransferEndpoints({ profile, deviceName }) {
   return (
     <Panel color="header" style={styles.panel}>
       <View accessible style={styles.endpoint}>
