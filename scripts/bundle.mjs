@@ -49,6 +49,7 @@ function buildBytecode(platform) {
   runCommand(process.execPath, [
     CLI_PATH,
     'bundle',
+    '--reset-cache',
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',

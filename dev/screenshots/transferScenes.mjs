@@ -139,3 +139,21 @@ export async function captureTransferFailures(app, captureState) {
   await captureState('transfers-record-of-several');
   await printRecord(app, 'record-several.pdf');
 }
+
+export async function captureTerminatedTransfer(app, captureState) {
+  // A cell over-voltage limit of 4.2 V makes the board look like NMC.
+  await app.callSimulator('boards.healthy.setRegister', 0x24, 4200);
+  await openTransfer(app, 'healthy');
+  await app.getControl('checkbox', /^I checked that the cells/).click();
+  await captureState('transfer-chemistry-confirmation');
+  await app.confirmAndSend();
+  await app.waitForText('Sending');
+  await app.restartApp();
+  await captureState('devices-unfinished-transfer');
+  await app.pressButton('View transfer');
+  await captureState('transfer-failed-app-closed');
+  await app.pressButton('Back');
+  await app.pressBoard('healthy');
+  await app.waitForText('State of charge');
+  await captureState('status-partial-settings');
+}

@@ -1,5 +1,16 @@
-import { max, min } from 'd3-array';
+import { extent, max, min } from 'd3-array';
 import { convertTemperature } from '../formatValue';
+
+// Each new reading redraws an hour of them, so a status is scanned only once.
+const cellExtentsByStatus = new WeakMap();
+
+function getCellExtentV(status) {
+  if (!cellExtentsByStatus.has(status)) {
+    const [lowestV, highestV] = extent(status.cellVoltagesV);
+    cellExtentsByStatus.set(status, { lowestV, highestV });
+  }
+  return cellExtentsByStatus.get(status);
+}
 
 /**
  * The charts of Diagnostics, in display units. `values` are the board's
@@ -18,12 +29,12 @@ export function listTrends(values, tempUnit) {
         {
           label: 'Highest',
           color: 'primary',
-          getValue: status => max(status.cellVoltagesV),
+          getValue: status => getCellExtentV(status).highestV,
         },
         {
           label: 'Lowest',
           color: 'warning',
-          getValue: status => min(status.cellVoltagesV),
+          getValue: status => getCellExtentV(status).lowestV,
         },
       ],
       limits: [values.cellUnderVoltV, values.cellOverVoltV],
