@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '../../config/theme';
 import { ContentColumn } from './ContentColumn';
@@ -12,13 +12,17 @@ export function ScrollContent({ header, children, ...scrollProps }) {
       {...scrollProps}
     >
       {header}
-      <ContentColumn style={!header && styles.belowTitleBar}>
-        {children}
-      </ContentColumn>
+      <View style={styles.row}>
+        <ContentColumn style={!header && styles.belowTitleBar}>
+          {children}
+        </ContentColumn>
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // Inside a row, Chromium does not measure the column twice on each change.
+  row: { flexDirection: 'row', justifyContent: 'center' },
   belowTitleBar: { paddingTop: 8 },
 });
