@@ -33,8 +33,15 @@ export function createSqlDatabase(SQL, { data, onCommit } = {}) {
         throw new Error(`sql contains more than one statement: ${sql}`);
       }
       const rows = [];
+      // `getAsObject` would decode the column names again for each row.
+      const columnNames = statement.getColumnNames();
       while (statement.step()) {
-        rows.push(statement.getAsObject());
+        const values = statement.get();
+        rows.push(
+          Object.fromEntries(
+            columnNames.map((name, index) => [name, values[index]]),
+          ),
+        );
       }
       return rows;
     } finally {

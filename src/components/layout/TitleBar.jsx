@@ -28,6 +28,7 @@ export const TitleBar = memo(function TitleBarView({
           color={color}
           role="heading"
           numberOfLines={1}
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1.5}
         >
           {title}
